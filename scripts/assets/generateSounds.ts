@@ -135,7 +135,7 @@ const normalizeSamples = (samples: number[]): number[] => {
             Math.max(maximum, Math.abs(sample)),
         0,
     );
-    return samples.map((sample: number): number =>
+    return samples.map((sample): number =>
         Math.round((sample / peak) * PEAK_AMPLITUDE),
     );
 };
@@ -149,7 +149,7 @@ const encodeWav = (samples: number[], sampleRateHz: number): Uint8Array => {
 export const generateSounds = (outputDirectory: string): void => {
     mkdirSync(outputDirectory, { recursive: true });
     for (const { fileName, harmonics, tones } of CUES) {
-        const samples = tones.flatMap((tone: Tone): number[] =>
+        const samples = tones.flatMap((tone): number[] =>
             synthesizeTone(tone, harmonics),
         );
         writeFileSync(

@@ -1,0 +1,20 @@
+// A zone with daylight saving time and a UTC offset exposes date errors.
+process.env.TZ = 'America/New_York';
+
+const createProject = (platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/{unit,integration}/**/*.test.{ts,tsx}'],
+    resolver: '<rootDir>/test/helpers/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/helpers/setup.ts'],
+    moduleNameMapper: {
+        '^@assets/(.*)$': '<rootDir>/assets/$1',
+        '^@src/(.*)$': '<rootDir>/src/$1',
+    },
+});
+
+module.exports = {
+    projects: [createProject('ios'), createProject('android')],
+    testTimeout: 60_000,
+};
