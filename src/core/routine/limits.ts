@@ -1,0 +1,9 @@
+export const MAX_NAME_LENGTH = 40;
+export const MAX_LABEL_LENGTH = 40;
+export const MIN_DURATION_SEC = 5;
+export const MAX_DURATION_SEC = 60 * 60;
+export const MIN_REPEAT = 1;
+export const MAX_REPEAT = 50;
+export const MAX_STEP_COUNT = 500;
+export const MAX_TOTAL_SEC = 4 * 60 * 60;
+export const MAX_TECHNIQUE_COUNT = 20;
