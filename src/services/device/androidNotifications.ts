@@ -1,0 +1,144 @@
+import {
+    SchedulableTriggerInputTypes,
+    setNotificationChannelAsync,
+} from 'expo-notifications';
+import notifyKit, {
+    AndroidCategory,
+    AndroidForegroundServiceBehavior,
+    AndroidForegroundServiceType,
+    AndroidVisibility,
+    EventType,
+    type Event,
+    type Notification,
+} from 'react-native-notify-kit';
+
+import { formatDuration } from '@src/core/text/formatDuration';
+import { joinDetails } from '@src/core/text/joinDetails';
+
+import type { OngoingContent } from '../Notifier';
+import { getChannel, ONGOING_CHANNEL, type Channel } from './androidChannels';
+import {
+    ACTION_TITLES,
+    ACTIONS_BY_STATE,
+    createPressEvent,
+    ONGOING_ID,
+    type PlatformNotifications,
+} from './platformNotifications';
+
+// notify-kit parses the title and the body as HTML.
+const escapeHtml = (text: string): string =>
+    text
+        .replaceAll('&', '&amp;')
+        .replaceAll('<', '&lt;')
+        .replaceAll('>', '&gt;');
+
+const buildOngoingNotification = ({
+    state,
+    phase,
+    next,
+    remainingSec,
+    endsAt,
+}: OngoingContent): Notification => ({
+    id: ONGOING_ID,
+    title: escapeHtml(phase),
+    body: escapeHtml(
+        state === 'paused'
+            ? joinDetails([
+                  'Paused',
+                  `${formatDuration(remainingSec)} left`,
+                  next,
+              ])
+            : next,
+    ),
+    android: {
+        channelId: ONGOING_CHANNEL.id,
+        asForegroundService: true,
+        foregroundServiceTypes: [
+            AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_MEDIA_PLAYBACK,
+        ],
+        foregroundServiceBehavior: AndroidForegroundServiceBehavior.IMMEDIATE,
+        category: AndroidCategory.PROGRESS,
+        visibility: AndroidVisibility.PUBLIC,
+        // The config plugin of expo-notifications generates this drawable.
+        smallIcon: 'notification_icon',
+        ongoing: true,
+        autoCancel: false,
+        onlyAlertOnce: true,
+        pressAction: { id: 'default', launchActivity: 'default' },
+        actions: ACTIONS_BY_STATE[state].map((action) => ({
+            title: ACTION_TITLES[action],
+            pressAction: { id: action },
+        })),
+        ...(endsAt !== null && {
+            timestamp: endsAt,
+            showChronometer: true,
+            chronometerDirection: 'down',
+        }),
+    },
+});
+
+export const createAndroidNotifications = (): PlatformNotifications => {
+    const createdChannelIds = new Set<string>();
+    let isServiceRequested = false;
+    let finishServiceTask: (() => void) | undefined;
+
+    const ensureChannel = async ({ id, options }: Channel): Promise<string> => {
+        if (!createdChannelIds.has(id)) {
+            await setNotificationChannelAsync(id, options);
+            createdChannelIds.add(id);
+        }
+        return id;
+    };
+
+    // JavaScript timers fire in the background only while this task is pending.
+    notifyKit.registerForegroundService(
+        () =>
+            new Promise((resolve) => {
+                finishServiceTask = resolve;
+                // The task can start after the run has already ended.
+                if (!isServiceRequested) {
+                    resolve();
+                }
+            }),
+    );
+
+    return {
+        // An interval trigger is truncated to whole seconds; a date is not.
+        createTrigger: (fireAt) => ({
+            type: SchedulableTriggerInputTypes.DATE,
+            date: fireAt,
+        }),
+        prepareChannel: (sound) => ensureChannel(getChannel(sound)),
+        postOngoing: async (content) => {
+            isServiceRequested = true;
+            await ensureChannel(ONGOING_CHANNEL);
+            await notifyKit.displayNotification(
+                buildOngoingNotification(content),
+            );
+        },
+        clearOngoing: async () => {
+            // The stop request is an intent, which would start a stopped service.
+            if (isServiceRequested) {
+                isServiceRequested = false;
+                finishServiceTask?.();
+                await notifyKit.stopForegroundService();
+            }
+            await notifyKit.cancelDisplayedNotification(ONGOING_ID);
+        },
+        setListener: (listener) => {
+            const handleEvent = async ({
+                type,
+                detail,
+            }: Event): Promise<void> => {
+                if (
+                    type === EventType.PRESS ||
+                    type === EventType.ACTION_PRESS
+                ) {
+                    await listener(createPressEvent(detail.pressAction?.id));
+                }
+            };
+            notifyKit.onBackgroundEvent(handleEvent);
+            notifyKit.onForegroundEvent((event) => void handleEvent(event));
+        },
+    };
+};

@@ -1,0 +1,23 @@
+import { AppState } from 'react-native';
+
+import type { LifecycleService } from '../Services';
+
+// An inactive iOS app is still visible, and still suppresses notifications.
+const isForeground = (): boolean => AppState.currentState !== 'background';
+
+export const deviceLifecycle: LifecycleService = {
+    isForeground,
+    addForegroundListener: (listener) => {
+        let wasForeground = isForeground();
+        AppState.addEventListener('change', () => {
+            if (isForeground() !== wasForeground) {
+                wasForeground = isForeground();
+                listener(wasForeground);
+            }
+        });
+    },
+    startTimeout: (callback, delayMs) => {
+        const timeoutId = setTimeout(callback, delayMs);
+        return () => clearTimeout(timeoutId);
+    },
+};
