@@ -1,0 +1,62 @@
+import { createSerialQueue } from '@src/core/collections/createSerialQueue';
+import {
+    listReminderNotifications,
+    type ReminderNotification,
+} from '@src/core/reminder/reminderNotifications';
+import { addChangeListener } from '@src/state/addChangeListener';
+import type { AppContext } from '@src/state/createAppContext';
+
+import { attemptCall } from './attemptCall';
+
+/** Keeps the OS's weekly notifications equal to the enabled reminders. */
+export const startReminderScheduler = (
+    { services, stores }: AppContext,
+    reserveCapacity: (notificationCount: number) => Promise<void>,
+): void => {
+    const { notifier } = services;
+    const queue = createSerialQueue();
+
+    const scheduleNotification = async ({
+        id,
+        time,
+    }: ReminderNotification): Promise<boolean> => {
+        const result = await attemptCall(services, 'notifier.schedule', () =>
+            notifier.schedule({
+                id,
+                trigger: { weekly: time },
+                title: 'Time to train',
+                body: 'Pick a routine and begin. Sijak!',
+                sound: 'default',
+            }),
+        );
+        return result?.value.ok ?? false;
+    };
+
+    const rescheduleReminders = async (): Promise<void> => {
+        await attemptCall(services, 'notifier.cancelAll', () =>
+            notifier.cancelAll('reminder'),
+        );
+        const notifications =
+            stores.permission.getState().permission === 'granted'
+                ? listReminderNotifications(
+                      stores.reminders.getState().reminders,
+                  )
+                : [];
+        await reserveCapacity(notifications.length);
+        const results = await Promise.all(
+            notifications.map(scheduleNotification),
+        );
+        stores.reminders.setState({
+            failedNotificationIds: notifications
+                .filter((_, index) => !results[index])
+                .map(({ id }) => id),
+        });
+    };
+
+    const enqueueReschedule = (): void =>
+        void queue.enqueue(rescheduleReminders);
+
+    addChangeListener(stores.reminders, 'reminders', enqueueReschedule);
+    // The first answer after a launch is a change too.
+    addChangeListener(stores.permission, 'permission', enqueueReschedule);
+};
