@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import {
+    Keyboard,
+    KeyboardAvoidingView,
+    Modal,
+    Pressable,
+    ScrollView,
+    View,
+} from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ThemedText } from '../ui/ThemedText';
+import { useStyles } from './Dialog.styles';
+
+interface DialogProps {
+    title: string;
+    /** Called by the system Back button and the screen reader's escape. */
+    onClose: () => void;
+    /** Off for a form, where a tap outside only hides the keyboard. */
+    closesOnBackdrop?: boolean;
+    /** The buttons, which stay visible while `children` scroll. */
+    footer: ReactNode;
+    children?: ReactNode;
+}
+
+/** Visible while mounted. iOS cannot present two at once. */
+export const Dialog = ({
+    title,
+    onClose,
+    closesOnBackdrop = false,
+    footer,
+    children,
+}: DialogProps): ReactNode => {
+    const styles = useStyles();
+    const { top, bottom } = useSafeAreaInsets();
+    const isMotionReduced = useReducedMotion();
+    return (
+        <Modal
+            transparent
+            statusBarTranslucent
+            navigationBarTranslucent
+            animationType={isMotionReduced ? 'none' : 'fade'}
+            supportedOrientations={['portrait', 'landscape']}
+            onRequestClose={onClose}
+        >
+            <Pressable
+                accessible={false}
+                tabIndex={-1}
+                style={styles.backdrop}
+                onPress={closesOnBackdrop ? onClose : () => Keyboard.dismiss()}
+            />
+            <KeyboardAvoidingView behavior="padding" style={styles.container}>
+                <View
+                    onAccessibilityEscape={onClose}
+                    style={[
+                        styles.dialog,
+                        { marginTop: top + 12, marginBottom: bottom + 12 },
+                    ]}
+                >
+                    <ScrollView
+                        keyboardShouldPersistTaps="handled"
+                        alwaysBounceVertical={false}
+                        contentContainerStyle={styles.content}
+                    >
+                        <ThemedText role="heading" variant="heading">
+                            {title}
+                        </ThemedText>
+                        {children}
+                    </ScrollView>
+                    <View style={styles.footer}>{footer}</View>
+                </View>
+            </KeyboardAvoidingView>
+        </Modal>
+    );
+};

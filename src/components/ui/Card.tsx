@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { useStyles } from './Card.styles';
+
+export const Card = ({ style, ...viewProps }: ViewProps): ReactNode => {
+    const styles = useStyles();
+    return <View style={[styles.card, style]} {...viewProps} />;
+};

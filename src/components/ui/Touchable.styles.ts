@@ -1,0 +1,7 @@
+import { StyleSheet } from 'react-native';
+
+export const styles = StyleSheet.create({
+    pressed: { opacity: 0.7 },
+    scaled: { transform: [{ scale: 0.98 }] },
+    disabled: { opacity: 0.35 },
+});

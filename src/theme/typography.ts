@@ -1,0 +1,56 @@
+import { BarlowCondensed_600SemiBold } from '@expo-google-fonts/barlow-condensed/600SemiBold';
+import { BarlowCondensed_700Bold } from '@expo-google-fonts/barlow-condensed/700Bold';
+import type { TextStyle } from 'react-native';
+
+export const FONT_ASSETS = {
+    BarlowCondensed_600SemiBold,
+    BarlowCondensed_700Bold,
+};
+
+// Android clips Barlow Condensed in a line below its natural height.
+export const DISPLAY_LINE_HEIGHT_EM = 1.2;
+
+export const getDisplaySize = (fontSize: number): TextStyle => ({
+    fontSize,
+    lineHeight: Math.ceil(fontSize * DISPLAY_LINE_HEIGHT_EM),
+});
+
+const createDisplayStyle = (
+    fontFamily: keyof typeof FONT_ASSETS,
+    fontSize: number,
+): TextStyle => ({
+    ...getDisplaySize(fontSize),
+    fontFamily,
+    fontVariant: ['tabular-nums'],
+    includeFontPadding: false,
+});
+
+export const TEXT_STYLES = {
+    title: {
+        ...createDisplayStyle('BarlowCondensed_700Bold', 40),
+        textTransform: 'uppercase',
+    },
+    heading: {
+        ...createDisplayStyle('BarlowCondensed_700Bold', 30),
+        textTransform: 'uppercase',
+    },
+    section: {
+        ...createDisplayStyle('BarlowCondensed_600SemiBold', 20),
+        letterSpacing: 1,
+        textTransform: 'uppercase',
+    },
+    largeNumber: createDisplayStyle('BarlowCondensed_700Bold', 34),
+    number: createDisplayStyle('BarlowCondensed_700Bold', 26),
+    callout: createDisplayStyle('BarlowCondensed_600SemiBold', 26),
+    strong: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
+    body: { fontSize: 16, lineHeight: 22 },
+    label: { fontSize: 15, lineHeight: 20, fontWeight: '600' },
+    caption: { fontSize: 14, lineHeight: 19 },
+    small: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** Display text is large already, so it follows the font scale only in part. */
+export const getMaxFontScale = (variant: TextVariant): number =>
+    'fontFamily' in TEXT_STYLES[variant] ? 1.3 : 2;
