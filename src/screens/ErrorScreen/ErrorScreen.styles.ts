@@ -1,0 +1,18 @@
+import { defineStyles } from '@src/theme/defineStyles';
+import { PILL_RADIUS } from '@src/theme/metrics';
+
+export const useStyles = defineStyles(({ colors }) => ({
+    content: {
+        flexGrow: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: 14,
+        padding: 28,
+    },
+    badge: {
+        padding: 22,
+        borderRadius: PILL_RADIUS,
+        backgroundColor: colors.control,
+    },
+    text: { textAlign: 'center' },
+}));

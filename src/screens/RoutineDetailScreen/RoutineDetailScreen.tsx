@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+
+import { Header } from '@src/components/layout/Header';
+import { Screen } from '@src/components/layout/Screen';
+
+export const RoutineDetailScreen = (): ReactNode => (
+    <Screen>
+        <Header title="RoutineDetail" />
+    </Screen>
+);

@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native';
+
+import { CONTROL_SIZE } from '@src/theme/metrics';
+
+const GAP = 8;
+
+export const styles = StyleSheet.create({
+    controls: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignContent: 'center',
+        justifyContent: 'center',
+        gap: GAP,
+    },
+    column: { width: 3 * CONTROL_SIZE + 2 * GAP + 1 },
+});

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { CONTROL_SIZE } from '@src/theme/metrics';
+
+import { styles } from './ClassControls.styles';
+import { ControlButton } from './ControlButton';
+import type { LayoutProps } from './RingLayout';
+
+const BUTTON_NAMES = [
+    'previous',
+    'pause',
+    'next',
+    'stop',
+    'lock',
+    'extend',
+    'display',
+] as const;
+
+interface ClassControlsProps extends LayoutProps {
+    /** Three buttons a row beside the digits, in place of one row below them. */
+    isColumn: boolean;
+}
+
+export const ClassControls = ({
+    run,
+    buttons,
+    isColumn,
+}: ClassControlsProps): ReactNode => (
+    <View style={[styles.controls, isColumn && styles.column]}>
+        {BUTTON_NAMES.map((name) => (
+            <ControlButton
+                key={name}
+                run={run}
+                button={buttons[name]}
+                size={CONTROL_SIZE}
+            />
+        ))}
+    </View>
+);
