@@ -33,7 +33,10 @@ export type CancelTimeout = () => void;
 
 export interface LifecycleService {
     isForeground: () => boolean;
-    addForegroundListener: (listener: (isForeground: boolean) => void) => void;
+    /** Returns a function that removes `listener`. */
+    addForegroundListener: (
+        listener: (isForeground: boolean) => void,
+    ) => () => void;
     /** The OS defers `callback` while the process is suspended. */
     startTimeout: (callback: () => void, delayMs: number) => CancelTimeout;
 }

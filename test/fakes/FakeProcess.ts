@@ -23,6 +23,11 @@ export class FakeProcess implements LifecycleService {
 
     addForegroundListener = (listener: (isForeground: boolean) => void) => {
         this.listeners.push(listener);
+        return () => {
+            this.listeners = this.listeners.filter(
+                (other) => other !== listener,
+            );
+        };
     };
 
     startTimeout = (callback: () => void, delayMs: number) => {

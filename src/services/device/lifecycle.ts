@@ -9,12 +9,13 @@ export const deviceLifecycle: LifecycleService = {
     isForeground,
     addForegroundListener: (listener) => {
         let wasForeground = isForeground();
-        AppState.addEventListener('change', () => {
+        const subscription = AppState.addEventListener('change', () => {
             if (isForeground() !== wasForeground) {
                 wasForeground = isForeground();
                 listener(wasForeground);
             }
         });
+        return () => subscription.remove();
     },
     startTimeout: (callback, delayMs) => {
         const timeoutId = setTimeout(callback, delayMs);
