@@ -2,13 +2,15 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { removeById, upsertById } from '@src/core/collections/recordsById';
 import type { Session } from '@src/core/history/schema';
+import { sortNewestFirst } from '@src/core/history/sortNewestFirst';
 import { getSessionMonth } from '@src/storage/createSessionRepository';
 
 import type { StoreContext } from './StoreContext';
 
 export interface SessionsState {
-    /** The loaded sessions by UTC month (`YYYY-MM`), in no particular order. */
-    sessionsByMonth: Record<string, Session[]>;
+    /** The loaded sessions, newest first. */
+    sessions: Session[];
+    /** After `failed`, `sessions` still holds every readable month. */
     status: 'idle' | 'loading' | 'ready' | 'failed';
     /** Sessions whose write is in progress or has failed. */
     unsavedSessions: Session[];
@@ -26,13 +28,42 @@ export const createSessionsStore = ({
     attemptSave,
 }: StoreContext): StoreApi<SessionsState> =>
     createStore((set, get) => {
+        // Each month is sorted once, so publishing is only a concatenation.
+        const sessionsByMonth = new Map<string, Session[]>();
+
         const setMonth = (month: string, sessions: Session[]): void =>
+            void sessionsByMonth.set(month, sortNewestFirst(sessions));
+
+        const publishSessions = (): void =>
             set({
-                sessionsByMonth: {
-                    ...get().sessionsByMonth,
-                    [month]: sessions,
-                },
+                sessions: [...sessionsByMonth.keys()]
+                    .sort()
+                    .reverse()
+                    .flatMap((month) => sessionsByMonth.get(month) ?? []),
             });
+
+        /** Resolves with false when any month was unreadable. */
+        const loadMonths = async (months: string[]): Promise<boolean> => {
+            let isComplete = true;
+            for (const [index, month] of months.entries()) {
+                try {
+                    const storedMonth = repositories.sessions.getMonth(month);
+                    setMonth(month, await storedMonth.load());
+                } catch (error) {
+                    services.logError(
+                        `Loading the sessions of ${month} failed`,
+                        error,
+                    );
+                    isComplete = false;
+                }
+                // Publishing after 1, 2, 4, ... months keeps the total work linear.
+                if (Number.isInteger(Math.log2(index + 1))) {
+                    publishSessions();
+                }
+            }
+            publishSessions();
+            return isComplete;
+        };
 
         const saveMonthOf = (
             session: Session,
@@ -42,6 +73,7 @@ export const createSessionsStore = ({
                 const month = getSessionMonth(session);
                 const storedMonth = repositories.sessions.getMonth(month);
                 setMonth(month, await storedMonth.update(transform));
+                publishSessions();
             });
 
         const saveSession = async (session: Session): Promise<void> => {
@@ -62,21 +94,21 @@ export const createSessionsStore = ({
         };
 
         return {
-            sessionsByMonth: {},
+            sessions: [],
             status: 'idle',
             unsavedSessions: [],
             hasSaveFailed: false,
             load: async () => {
                 set({ status: 'loading' });
                 try {
-                    for (const month of await repositories.sessions.listMonths()) {
-                        const storedMonth =
-                            repositories.sessions.getMonth(month);
-                        setMonth(month, await storedMonth.load());
-                    }
-                    set({ status: 'ready' });
+                    const months = await repositories.sessions.listMonths();
+                    const isComplete = await loadMonths(months);
+                    set({ status: isComplete ? 'ready' : 'failed' });
                 } catch (error) {
-                    services.logError('Loading the sessions failed', error);
+                    services.logError(
+                        'Listing the session months failed',
+                        error,
+                    );
                     set({ status: 'failed' });
                 }
             },
