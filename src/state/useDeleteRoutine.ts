@@ -1,0 +1,46 @@
+import { useCallback } from 'react';
+
+import type { Routine } from '@src/core/routine/schema';
+import { isRunInProgress } from '@src/core/run/selectors';
+
+import { useStores } from './hooks';
+
+type DeleteRoutine = (routine: Routine, onDeleted?: () => void) => void;
+
+/** Returns a function that deletes an idle routine after confirmation. */
+export const useDeleteRoutine = (): DeleteRoutine => {
+    const stores = useStores();
+    return useCallback(
+        ({ id, name }, onDeleted) => {
+            const { showPrompt } = stores.feedback.getState();
+            const { run } = stores.run.getState();
+            if (run?.routineId === id && isRunInProgress(run)) {
+                showPrompt({
+                    title: 'Routine in progress',
+                    message: `“${name}” can't be deleted during its run. Finish or stop the run first.`,
+                    actions: [{ label: 'OK', variant: 'primary' }],
+                });
+                return;
+            }
+
+            const deleteRoutine = async (): Promise<void> => {
+                if (await stores.routines.getState().deleteRoutine(id)) {
+                    onDeleted?.();
+                }
+            };
+            showPrompt({
+                title: 'Delete this routine?',
+                message: `“${name}” will be deleted. Its sessions stay in your history.`,
+                actions: [
+                    { label: 'Cancel', variant: 'secondary' },
+                    {
+                        label: 'Delete',
+                        variant: 'danger',
+                        onPress: () => void deleteRoutine(),
+                    },
+                ],
+            });
+        },
+        [stores],
+    );
+};
