@@ -77,20 +77,16 @@ export const startCueDelivery = (
             ),
         ]);
 
-    // The OS may suspend the process as soon as the service or the loop stops,
-    // so they stop last.
     const releaseResources = async (): Promise<void> => {
         const { checkpoint } = stores.run.getState();
-        const isCurrent = (): boolean =>
-            stores.run.getState().checkpoint === checkpoint;
         if (!isRunInProgress(checkpoint)) {
             await notifications.clear();
         }
         await waitUntilIdle();
-        if (isCurrent()) {
-            await ongoing.clear();
-        }
-        if (isCurrent()) {
+        // The OS may suspend the process once the service or the loop stops, so
+        // they stop last, and together.
+        if (stores.run.getState().checkpoint === checkpoint) {
+            ongoing.clear();
             loop.stop();
         }
     };

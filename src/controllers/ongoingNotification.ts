@@ -9,7 +9,7 @@ export interface OngoingNotification {
     /** Shows or updates the notification with the latest state of the run. */
     update: () => void;
     /** Removes the notification, unless a run is in progress by then. */
-    clear: () => Promise<void>;
+    clear: () => void;
     waitUntilIdle: () => Promise<unknown>;
 }
 
@@ -36,6 +36,17 @@ export const createOngoingNotification = ({
         isShown ||= result !== null;
     };
 
+    const clearUnlessInProgress = async (): Promise<void> => {
+        if (!isRunInProgress(stores.run.getState().run)) {
+            isShown = false;
+            await attemptCall(
+                services,
+                'notifier.clearOngoing',
+                notifier.clearOngoing,
+            );
+        }
+    };
+
     return {
         update: () => {
             if (!isUpdateQueued) {
@@ -43,17 +54,7 @@ export const createOngoingNotification = ({
                 void queue.enqueue(postLatestContent);
             }
         },
-        clear: () =>
-            queue.enqueue(async () => {
-                if (!isRunInProgress(stores.run.getState().run)) {
-                    isShown = false;
-                    await attemptCall(
-                        services,
-                        'notifier.clearOngoing',
-                        notifier.clearOngoing,
-                    );
-                }
-            }),
+        clear: () => void queue.enqueue(clearUnlessInProgress),
         waitUntilIdle: queue.waitUntilIdle,
     };
 };

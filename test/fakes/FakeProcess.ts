@@ -12,8 +12,8 @@ export class FakeProcess implements LifecycleService {
     isServiceRunning = false;
     /** The delay that every timeout gets on top of its own. */
     timerLatencyMs = 0;
-    pendingTimeouts = new Set<unknown>();
 
+    private pendingTimeouts = new Set<unknown>();
     private isVisible = true;
     private awakeUntil = 0;
     private deferredCallbacks: (() => void)[] = [];
