@@ -5,7 +5,7 @@ import type { Item, Routine, RoutineDraft } from './schema';
 
 const COPY_SUFFIX = ' (copy)';
 
-const assignNewIds = (item: Item, createId: () => string): Item =>
+export const assignNewIds = (item: Item, createId: () => string): Item =>
     item.kind === 'phase'
         ? { ...item, id: createId() }
         : {

@@ -69,7 +69,7 @@ export const phaseSchema = z.object({
     reaction: reactionSchema.optional(),
 });
 
-const groupSchema = z.object({
+export const groupSchema = z.object({
     kind: z.literal('group'),
     id: z.string(),
     repeat: repeatSchema,
@@ -79,7 +79,7 @@ const groupSchema = z.object({
 
 const itemSchema = z.discriminatedUnion('kind', [phaseSchema, groupSchema]);
 
-const findSizeError = (items: Item[]): string | null => {
+export const findSizeError = (items: Item[]): string | null => {
     const { stepCount, totalSec } = measureItems(items);
     if (stepCount === 0) {
         return 'Add at least one phase';
