@@ -1,6 +1,7 @@
 import { createSerialQueue } from '@src/core/collections/createSerialQueue';
 import {
     listReminderNotifications,
+    MAX_REMINDER_NOTIFICATION_COUNT,
     type ReminderNotification,
 } from '@src/core/reminder/reminderNotifications';
 import { addChangeListener } from '@src/state/addChangeListener';
@@ -15,6 +16,7 @@ export const startReminderScheduler = (
 ): void => {
     const { notifier } = services;
     const queue = createSerialQueue();
+    let needsRetry = false;
 
     const scheduleNotification = async ({
         id,
@@ -33,8 +35,10 @@ export const startReminderScheduler = (
     };
 
     const rescheduleReminders = async (): Promise<void> => {
-        await attemptCall(services, 'notifier.cancelAll', () =>
-            notifier.cancelAll('reminder'),
+        const cancelResult = await attemptCall(
+            services,
+            'notifier.cancelAll',
+            () => notifier.cancelAll('reminder'),
         );
         const notifications =
             stores.permission.getState().permission === 'granted'
@@ -42,10 +46,16 @@ export const startReminderScheduler = (
                       stores.reminders.getState().reminders,
                   )
                 : [];
-        await reserveCapacity(notifications.length);
-        const results = await Promise.all(
-            notifications.map(scheduleNotification),
+        // Stored data can exceed the limit, and must not displace the cues of a run.
+        const allowedNotifications = notifications.slice(
+            0,
+            MAX_REMINDER_NOTIFICATION_COUNT,
         );
+        await reserveCapacity(allowedNotifications.length);
+        const results = await Promise.all(
+            allowedNotifications.map(scheduleNotification),
+        );
+        needsRetry = cancelResult === null || results.includes(false);
         stores.reminders.setState({
             failedNotificationIds: notifications
                 .filter((_, index) => !results[index])
@@ -59,4 +69,9 @@ export const startReminderScheduler = (
     addChangeListener(stores.reminders, 'reminders', enqueueReschedule);
     // The first answer after a launch is a change too.
     addChangeListener(stores.permission, 'permission', enqueueReschedule);
+    services.lifecycle.addForegroundListener((isForeground) => {
+        if (isForeground && needsRetry) {
+            enqueueReschedule();
+        }
+    });
 };

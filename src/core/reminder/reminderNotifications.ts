@@ -33,3 +33,19 @@ export const listReminderNotifications = (
                 time: { weekday, ...parseReminderTime(time) },
             })),
         );
+
+/**
+ * Returns why `reminders` cannot become `changedReminders`, or null if they
+ * can. A change that adds no notification is always allowed.
+ */
+export const getLimitMessage = (
+    reminders: ReminderDraft[],
+    changedReminders: ReminderDraft[],
+): string | null => {
+    const currentCount = listReminderNotifications(reminders).length;
+    const changedCount = listReminderNotifications(changedReminders).length;
+    return changedCount >
+        Math.max(currentCount, MAX_REMINDER_NOTIFICATION_COUNT)
+        ? `That makes ${changedCount} reminders a week, and the limit is ${MAX_REMINDER_NOTIFICATION_COUNT}. A phone holds only so many notifications, and the timer needs the rest. Turn off another reminder or choose fewer days.`
+        : null;
+};

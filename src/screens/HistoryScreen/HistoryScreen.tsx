@@ -43,7 +43,6 @@ export const HistoryScreen = (): ReactNode => {
             <Header title="History" />
             <FlatList
                 ref={listRef}
-                testID="history-list"
                 data={sessions}
                 keyExtractor={getSessionKey}
                 windowSize={WINDOW_SIZE}
