@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ErrorText } from '@src/components/ui/ErrorText';
+import { IconButton } from '@src/components/ui/IconButton';
+import { NumberInput } from '@src/components/ui/NumberInput';
+import { PillGroup } from '@src/components/ui/PillGroup';
+import { ThemedText } from '@src/components/ui/ThemedText';
+import { MAX_DURATION_SEC, MIN_DURATION_SEC } from '@src/core/routine/limits';
+import { durationSchema } from '@src/core/routine/schema';
+import { stepDuration } from '@src/core/routine/stepDuration';
+import { formatDuration } from '@src/core/text/formatDuration';
+import { useTheme } from '@src/theme/theme';
+
+import { useDurationInputs } from '../hooks/useDurationInputs';
+import { useStyles } from './DurationField.styles';
+
+const COMMON_DURATIONS = [15, 30, 60, 120, 300].map((value) => ({
+    value,
+    label: formatDuration(value),
+}));
+
+interface DurationFieldProps {
+    value: number;
+    onChange: (durationSec: number) => void;
+}
+
+export const DurationField = ({
+    value,
+    onChange,
+}: DurationFieldProps): ReactNode => {
+    const styles = useStyles();
+    const { colors } = useTheme();
+    const { minutesProps, secondsProps, setDuration } = useDurationInputs(
+        value,
+        onChange,
+    );
+
+    const renderPart = (
+        label: string,
+        unit: string,
+        inputProps: typeof minutesProps,
+    ): ReactNode => (
+        <View style={styles.box}>
+            <NumberInput
+                label={label}
+                variant="largeNumber"
+                maxFontSizeMultiplier={1}
+                style={styles.input}
+                {...inputProps}
+            />
+            <ThemedText aria-hidden variant="caption" tone="secondaryText">
+                {unit}
+            </ThemedText>
+        </View>
+    );
+
+    return (
+        <>
+            <View style={styles.row}>
+                <IconButton
+                    icon="remove"
+                    label="Decrease duration"
+                    backgroundColor={colors.control}
+                    disabled={value <= MIN_DURATION_SEC}
+                    onPress={() => setDuration(stepDuration(value, -1))}
+                />
+                {renderPart('Minutes', 'min', minutesProps)}
+                <ThemedText aria-hidden variant="largeNumber">
+                    :
+                </ThemedText>
+                {renderPart('Seconds', 'sec', secondsProps)}
+                <IconButton
+                    icon="add"
+                    label="Increase duration"
+                    backgroundColor={colors.control}
+                    disabled={value >= MAX_DURATION_SEC}
+                    onPress={() => setDuration(stepDuration(value, 1))}
+                />
+            </View>
+            <ErrorText
+                message={
+                    durationSchema.safeParse(value).error?.issues[0]?.message
+                }
+            />
+            <PillGroup
+                label="Common durations"
+                options={COMMON_DURATIONS}
+                value={value}
+                onChange={setDuration}
+            />
+        </>
+    );
+};

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Pill } from '@src/components/ui/Pill';
+import {
+    PHASE_NAMES,
+    PHASE_TYPES,
+    type PhaseType,
+} from '@src/core/routine/phaseTypes';
+import { useTheme } from '@src/theme/theme';
+
+import { styles } from './dialog.styles';
+
+interface PhaseTypeFieldProps {
+    value: PhaseType;
+    onChange: (type: PhaseType) => void;
+}
+
+export const PhaseTypeField = ({
+    value,
+    onChange,
+}: PhaseTypeFieldProps): ReactNode => {
+    const { colors } = useTheme();
+    return (
+        <View role="radiogroup" aria-label="Phase type" style={styles.pills}>
+            {PHASE_TYPES.map((type) => (
+                <Pill
+                    key={type}
+                    label={PHASE_NAMES[type]}
+                    phaseColors={colors.phases[type]}
+                    isSelected={type === value}
+                    onPress={() => onChange(type)}
+                />
+            ))}
+        </View>
+    );
+};

@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native';
+
+import { TOUCH_TARGET_SIZE } from '@src/theme/metrics';
+
+export const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center' },
+    pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+    disclosure: {
+        flex: 1,
+        minHeight: TOUCH_TARGET_SIZE,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 6,
+    },
+    fieldRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    field: { flex: 1 },
+});
