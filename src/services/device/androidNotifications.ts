@@ -79,8 +79,9 @@ const buildOngoingNotification = ({
 
 export const createAndroidNotifications = (): PlatformNotifications => {
     const createdChannelIds = new Set<string>();
+    // Tasks start with a delay, so those of two runs can be pending at once.
+    const taskResolvers: (() => void)[] = [];
     let isServiceRequested = false;
-    let finishServiceTask: (() => void) | undefined;
 
     const ensureChannel = async ({ id, options }: Channel): Promise<string> => {
         if (!createdChannelIds.has(id)) {
@@ -94,9 +95,10 @@ export const createAndroidNotifications = (): PlatformNotifications => {
     notifyKit.registerForegroundService(
         () =>
             new Promise((resolve) => {
-                finishServiceTask = resolve;
                 // The task can start after the run has already ended.
-                if (!isServiceRequested) {
+                if (isServiceRequested) {
+                    taskResolvers.push(resolve);
+                } else {
                     resolve();
                 }
             }),
@@ -110,17 +112,25 @@ export const createAndroidNotifications = (): PlatformNotifications => {
         }),
         prepareChannel: (sound) => ensureChannel(getChannel(sound)),
         postOngoing: async (content) => {
-            isServiceRequested = true;
             await ensureChannel(ONGOING_CHANNEL);
-            await notifyKit.displayNotification(
-                buildOngoingNotification(content),
-            );
+            const wasServiceRequested = isServiceRequested;
+            isServiceRequested = true;
+            try {
+                await notifyKit.displayNotification(
+                    buildOngoingNotification(content),
+                );
+            } catch (error) {
+                // Android 12 and later refuse to start it from the background.
+                isServiceRequested &&= wasServiceRequested;
+                throw error;
+            }
         },
         clearOngoing: async () => {
-            // The stop request is an intent, which would start a stopped service.
+            // The stop request starts a stopped service, and notify-kit crashes
+            // the process if Android then refuses `startForeground`.
             if (isServiceRequested) {
                 isServiceRequested = false;
-                finishServiceTask?.();
+                taskResolvers.splice(0).forEach((resolve) => resolve());
                 await notifyKit.stopForegroundService();
             }
             await notifyKit.cancelDisplayedNotification(ONGOING_ID);
