@@ -6,10 +6,14 @@ import type { DisplayService } from '../Services';
 const KEEP_AWAKE_TAG = 'timer';
 
 export const deviceDisplay: DisplayService = {
-    setKeepAwake: (isEnabled) =>
-        isEnabled
-            ? activateKeepAwakeAsync(KEEP_AWAKE_TAG)
-            : deactivateKeepAwake(KEEP_AWAKE_TAG),
+    setKeepAwake: async (isEnabled) => {
+        // On Android, a tag that outlived its activity makes activation a no-op,
+        // so it is released first. The native module runs both calls in order.
+        await Promise.all([
+            deactivateKeepAwake(KEEP_AWAKE_TAG),
+            ...(isEnabled ? [activateKeepAwakeAsync(KEEP_AWAKE_TAG)] : []),
+        ]);
+    },
     setColorScheme: (theme) =>
         Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
 };
