@@ -14,14 +14,7 @@ import {
 } from './platformNotifications';
 
 // An iOS notification cannot count down, so it also names the end time.
-const describeTime = ({
-    state,
-    remainingSec,
-    endsAt,
-}: OngoingContent): string => {
-    if (state === 'ended') {
-        return '';
-    }
+const describeTime = ({ remainingSec, endsAt }: OngoingContent): string => {
     const remaining = `${formatDuration(remainingSec)} left`;
     if (endsAt === null) {
         return joinDetails(['Paused', remaining]);
@@ -31,24 +24,24 @@ const describeTime = ({
     return joinDetails([remaining, `ends at ${endTime}`]);
 };
 
+const dismissOngoing = (): Promise<void> =>
+    Notifications.dismissNotificationAsync(ONGOING_ID);
+
 export const createIosNotifications = (): PlatformNotifications => {
     const registeredCategoryIds = new Set<string>();
 
     const prepareCategory = async (
         state: OngoingContent['state'],
-    ): Promise<string | undefined> => {
-        const actions = ACTIONS_BY_STATE[state];
-        if (actions.length === 0) {
-            return undefined;
-        }
+    ): Promise<string> => {
         if (!registeredCategoryIds.has(state)) {
             await Notifications.setNotificationCategoryAsync(
                 state,
-                actions.map((action) => ({
+                ACTIONS_BY_STATE[state].map((action) => ({
                     identifier: action,
                     buttonTitle: ACTION_TITLES[action],
-                    // A suspended app cannot start background audio again.
-                    options: { opensAppToForeground: action === 'resume' },
+                    // A paused app is suspended, and expo-notifications ends its
+                    // background time before JavaScript receives the action.
+                    options: { opensAppToForeground: state === 'paused' },
                 })),
             );
             registeredCategoryIds.add(state);
@@ -64,6 +57,11 @@ export const createIosNotifications = (): PlatformNotifications => {
         }),
         prepareChannel: () => Promise.resolve(undefined),
         postOngoing: async (content) => {
+            // Presentation is asynchronous, so a post at the end of a run could
+            // appear after `clearOngoing` and remain.
+            if (content.state === 'ended') {
+                return dismissOngoing();
+            }
             // iOS rejects a request from an app that has no permission.
             if (!(await Notifications.getPermissionsAsync()).granted) {
                 return;
@@ -81,6 +79,6 @@ export const createIosNotifications = (): PlatformNotifications => {
                 trigger: null,
             });
         },
-        clearOngoing: () => Notifications.dismissNotificationAsync(ONGOING_ID),
+        clearOngoing: dismissOngoing,
     };
 };
