@@ -1,5 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
-import { withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
+import {
+    withEntitlementsPlist,
+    withGradleProperties,
+    type ConfigPlugin,
+} from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -24,6 +28,37 @@ const withStorageSize: ConfigPlugin = (baseConfig) =>
         ];
         return gradleConfig;
     });
+
+// The plugin of expo-notifications always adds the push entitlement, but every
+// notification of the app is local.
+const withoutPushEntitlement: ConfigPlugin = (baseConfig) =>
+    withEntitlementsPlist(baseConfig, (entitlementsConfig) => {
+        delete entitlementsConfig.modResults['aps-environment'];
+        return entitlementsConfig;
+    });
+
+// The dependencies of expo-notifications declare these for launcher badges,
+// push and install attribution.
+const UNUSED_NOTIFICATION_PERMISSIONS = [
+    'android.permission.READ_APP_BADGE',
+    'com.anddoes.launcher.permission.UPDATE_COUNT',
+    'com.google.android.c2dm.permission.RECEIVE',
+    'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+    'com.htc.launcher.permission.READ_SETTINGS',
+    'com.htc.launcher.permission.UPDATE_SHORTCUT',
+    'com.huawei.android.launcher.permission.CHANGE_BADGE',
+    'com.huawei.android.launcher.permission.READ_SETTINGS',
+    'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+    'com.majeur.launcher.permission.UPDATE_BADGE',
+    'com.oppo.launcher.permission.READ_SETTINGS',
+    'com.oppo.launcher.permission.WRITE_SETTINGS',
+    'com.sec.android.provider.badge.permission.READ',
+    'com.sec.android.provider.badge.permission.WRITE',
+    'com.sonyericsson.home.permission.BROADCAST_BADGE',
+    'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+    'me.everything.badger.permission.BADGE_COUNT_READ',
+    'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
 
 const config: ExpoConfig = {
     name: 'Sijak',
@@ -51,6 +86,7 @@ const config: ExpoConfig = {
             ITSAppUsesNonExemptEncryption: false,
             // Device backups then carry routines and history to a new phone.
             RCTAsyncStorageExcludeFromBackup: false,
+            UIBackgroundModes: ['audio'],
         },
     },
     android: {
@@ -74,7 +110,7 @@ const config: ExpoConfig = {
             'android.permission.RECORD_AUDIO',
             'android.permission.SYSTEM_ALERT_WINDOW',
             'android.permission.WRITE_EXTERNAL_STORAGE',
-            'com.google.android.c2dm.permission.RECEIVE',
+            ...UNUSED_NOTIFICATION_PERMISSIONS,
         ],
         predictiveBackGestureEnabled: false,
     },
@@ -84,7 +120,9 @@ const config: ExpoConfig = {
             {
                 microphonePermission: false,
                 recordAudioAndroid: false,
-                enableBackgroundPlayback: true,
+                // On Android this would declare a second, unused media service.
+                // `UIBackgroundModes` above enables background audio on iOS.
+                enableBackgroundPlayback: false,
             },
         ],
         [
@@ -121,4 +159,4 @@ const config: ExpoConfig = {
     ],
 };
 
-export default withStorageSize(config);
+export default withoutPushEntitlement(withStorageSize(config));
