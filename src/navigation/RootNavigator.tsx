@@ -62,7 +62,7 @@ export const RootNavigator = (): ReactNode => {
                 screenOptions={{
                     headerShown: false,
                     title: 'Sijak',
-                    orientation: 'portrait',
+                    orientation: 'portrait_up',
                     animation: isMotionReduced ? 'none' : 'default',
                 }}
             >

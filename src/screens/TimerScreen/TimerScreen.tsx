@@ -29,7 +29,7 @@ export const TimerScreen = ({
 
     useLayoutEffect(() => {
         navigation.setOptions({
-            orientation: isClassDisplay ? 'landscape' : 'portrait',
+            orientation: isClassDisplay ? 'landscape' : 'portrait_up',
             autoHideHomeIndicator: isClassDisplay,
             gestureEnabled: !isLocked,
         });

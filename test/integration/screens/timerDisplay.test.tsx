@@ -119,7 +119,7 @@ describe('the class display', () => {
         await pressButton('Class display');
         expect(getOrientation()).toBe('landscape');
         await pressButton('Ring display');
-        expect(getOrientation()).toBe('portrait');
+        expect(getOrientation()).toBe('portrait_up');
     });
 
     test('its digits fill their box', async () => {
