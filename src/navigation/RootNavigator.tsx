@@ -21,6 +21,7 @@ import { PromptHost } from './PromptHost';
 import type { StackParams } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { ToastHost } from './ToastHost';
+import { useIncomingLinks } from './useIncomingLinks';
 import { buildInitialState, useRunNavigation } from './useRunNavigation';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -49,6 +50,7 @@ export const RootNavigator = (): ReactNode => {
         buildInitialState(stores.run.getState()),
     );
     useRunNavigation(navigation);
+    useIncomingLinks(navigation);
 
     // No screen is a native modal, so a dialog never opens over another modal.
     const overlayAnimation = isMotionReduced ? 'none' : 'slide_from_bottom';

@@ -18,6 +18,8 @@ import { Timeline } from './Timeline';
 
 interface RoutineOverviewProps {
     routine: RoutineDraft;
+    /** `heading` below a screen title. */
+    titleVariant?: 'title' | 'heading';
     description?: string;
     /** The formatted time of day at which a run started now would end. */
     endTime?: string;
@@ -38,6 +40,7 @@ const renderItem = ({ item }: ListRenderItemInfo<Item>): ReactElement => (
 /** The scrolling, read-only view of a routine: name, totals and phases. */
 export const RoutineOverview = ({
     routine,
+    titleVariant = 'title',
     description,
     endTime,
 }: RoutineOverviewProps): ReactNode => {
@@ -57,7 +60,7 @@ export const RoutineOverview = ({
             contentContainerStyle={contentStyles.listContent}
             ListHeaderComponent={
                 <View style={styles.header}>
-                    <ThemedText role="heading" variant="title">
+                    <ThemedText role="heading" variant={titleVariant}>
                         {routine.name}
                     </ThemedText>
                     {description !== undefined && (

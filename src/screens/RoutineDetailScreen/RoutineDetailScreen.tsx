@@ -15,6 +15,7 @@ import { useRoutinesStore } from '@src/state/hooks';
 import { findRoutine } from '@src/state/routinesStore';
 
 import { useEndTime } from './hooks/useEndTime';
+import { useShareRoutine } from './hooks/useShareRoutine';
 
 export const RoutineDetailScreen = ({
     navigation,
@@ -24,6 +25,7 @@ export const RoutineDetailScreen = ({
         findRoutine(state, route.params.routineId),
     );
     const actions = useRoutineActions();
+    const shareRoutine = useShareRoutine();
     const endTime = useEndTime(measureItems(routine?.items ?? []).totalSec);
     const goBack = (): void => {
         if (navigation.isFocused()) {
@@ -50,6 +52,12 @@ export const RoutineDetailScreen = ({
                         onPress={() => actions.delete(routine, goBack)}
                     />
                 )}
+                <IconButton
+                    icon="share-outline"
+                    iconSize={24}
+                    label="Share"
+                    onPress={() => void shareRoutine(routine)}
+                />
                 <FavoriteButton
                     routine={routine}
                     onPress={() => actions.toggleFavorite(routine)}

@@ -8,7 +8,7 @@ const MINUTE_MS = 60_000;
 
 /** Returns the time of day at which a run of `totalSec` started now would end. */
 export const useEndTime = (totalSec: number): string => {
-    const { uses24HourClock } = useServices().getCalendarPreferences();
+    const { lifecycle, getCalendarPreferences } = useServices();
     const getReadySec = useSettingsStore(
         ({ settings }) => settings.getReadySec,
     );
@@ -17,18 +17,26 @@ export const useEndTime = (totalSec: number): string => {
 
     useFocusEffect(
         useCallback(() => {
-            let timeoutId: ReturnType<typeof setTimeout>;
+            let cancelTimeout = (): void => undefined;
             const updateNow = (): void => {
                 const time = Date.now();
                 setNow(time);
+                cancelTimeout();
                 // The text changes when the end time enters the next minute.
-                const delayMs = MINUTE_MS - ((time + durationMs) % MINUTE_MS);
-                timeoutId = setTimeout(updateNow, delayMs);
+                cancelTimeout = lifecycle.startTimeout(
+                    updateNow,
+                    MINUTE_MS - ((time + durationMs) % MINUTE_MS),
+                );
             };
             updateNow();
-            return () => clearTimeout(timeoutId);
-        }, [durationMs]),
+            const removeListener = lifecycle.addForegroundListener(updateNow);
+            return () => {
+                cancelTimeout();
+                removeListener();
+            };
+        }, [durationMs, lifecycle]),
     );
 
+    const { uses24HourClock } = getCalendarPreferences();
     return formatTimeOfDay(now + durationMs, uses24HourClock);
 };
