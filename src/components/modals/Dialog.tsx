@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import {
     Keyboard,
@@ -24,7 +25,10 @@ interface DialogProps {
     children?: ReactNode;
 }
 
-/** Visible while mounted. iOS cannot present two at once. */
+/**
+ * Visible while mounted on the focused screen, so it never covers a screen
+ * that a link or the end of a run opens. iOS cannot present two at once.
+ */
 export const Dialog = ({
     title,
     onClose,
@@ -35,8 +39,10 @@ export const Dialog = ({
     const styles = useStyles();
     const { top, bottom } = useSafeAreaInsets();
     const isMotionReduced = useReducedMotion();
+    const isFocused = useIsFocused();
     return (
         <Modal
+            visible={isFocused}
             transparent
             statusBarTranslucent
             navigationBarTranslucent
