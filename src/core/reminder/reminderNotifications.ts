@@ -46,6 +46,6 @@ export const getLimitMessage = (
     const changedCount = listReminderNotifications(changedReminders).length;
     return changedCount >
         Math.max(currentCount, MAX_REMINDER_NOTIFICATION_COUNT)
-        ? `That makes ${changedCount} reminders a week, and the limit is ${MAX_REMINDER_NOTIFICATION_COUNT}. A phone holds only so many notifications, and the timer needs the rest. Turn off another reminder or choose fewer days.`
+        ? `That makes ${changedCount} reminders a week. The limit is ${MAX_REMINDER_NOTIFICATION_COUNT}, to leave room for the timer's alerts. Remove some days first.`
         : null;
 };

@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 
+import { contentStyles } from '@src/components/layout/content.styles';
 import { Header } from '@src/components/layout/Header';
 import { Screen } from '@src/components/layout/Screen';
 import { getMonthTitle } from '@src/core/history/historyLabels';
@@ -13,7 +14,6 @@ import { useDeleteSession } from '@src/state/useDeleteSession';
 
 import { HistoryOverview } from './components/HistoryOverview';
 import { SessionRow } from './components/SessionRow';
-import { styles } from './HistoryScreen.styles';
 
 /** The height of the mounted rows, in viewports. */
 const WINDOW_SIZE = 9;
@@ -46,7 +46,7 @@ export const HistoryScreen = (): ReactNode => {
                 data={sessions}
                 keyExtractor={getSessionKey}
                 windowSize={WINDOW_SIZE}
-                contentContainerStyle={styles.content}
+                contentContainerStyle={contentStyles.listContent}
                 ListHeaderComponent={<HistoryOverview calendar={calendar} />}
                 renderItem={({ item, index }) => (
                     <SessionRow

@@ -10,10 +10,10 @@ import { SectionTitle } from '@src/components/ui/SectionTitle';
 import { ThemedText } from '@src/components/ui/ThemedText';
 
 import { version } from '../../../package.json';
+import { CountdownAndVoiceSettings } from './components/CountdownAndVoiceSettings';
 import { CuePreviews } from './components/CuePreviews';
 import { PermissionBanner } from './components/PermissionBanner';
 import { ReminderList } from './components/ReminderList';
-import { StartAndCallSettings } from './components/StartAndCallSettings';
 import { TrainingSettings } from './components/TrainingSettings';
 import { useSetting } from './hooks/useSetting';
 import { styles } from './SettingsScreen.styles';
@@ -49,8 +49,8 @@ export const SettingsScreen = (): ReactNode => {
                 <TrainingSettings />
                 <SectionTitle title="Reminders" />
                 <ReminderList />
-                <SectionTitle title="Start and calls" />
-                <StartAndCallSettings />
+                <SectionTitle title="Countdown and voice" />
+                <CountdownAndVoiceSettings />
                 <SectionTitle title="Cues" hint="Tap to listen" />
                 <CuePreviews />
                 <ThemedText

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { CARD_GAP } from '@src/theme/metrics';
 
 export const styles = StyleSheet.create({
-    cell: { gap: CARD_GAP, paddingTop: CARD_GAP },
+    cell: { gap: CARD_GAP },
     card: { gap: 8, paddingTop: 12 },
     line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
     texts: { flex: 1 },

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { contentStyles } from '@src/components/layout/content.styles';
 import { Card } from '@src/components/ui/Card';
 import { SectionTitle } from '@src/components/ui/SectionTitle';
 import { ThemedText } from '@src/components/ui/ThemedText';
@@ -42,7 +43,7 @@ export const SessionRow = memo(
         const outcome = OUTCOME_NAMES[session.outcome];
         const total = formatTotal(session.elapsedSec);
         return (
-            <View style={styles.cell}>
+            <View style={[contentStyles.listItem, styles.cell]}>
                 {monthTitle !== null && <SectionTitle title={monthTitle} />}
                 <Touchable
                     testID="session-row"
@@ -60,7 +61,7 @@ export const SessionRow = memo(
                     <Card style={styles.card}>
                         <View style={styles.line}>
                             <View style={styles.texts}>
-                                <ThemedText variant="strong" numberOfLines={2}>
+                                <ThemedText variant="strong">
                                     {session.routineName}
                                 </ThemedText>
                                 <ThemedText

@@ -6,7 +6,7 @@ export const MAX_BAR_HEIGHT = 84;
 const BAR_WIDTH = 24;
 
 export const useStyles = defineStyles(({ colors }) => ({
-    chart: { flexDirection: 'row', alignItems: 'flex-end' },
+    chart: { minHeight: 60, flexDirection: 'row', alignItems: 'flex-end' },
     day: { flex: 1, alignItems: 'center', gap: 6 },
     bar: {
         width: BAR_WIDTH,

@@ -60,7 +60,7 @@ const ChoiceSection = ({
     );
 };
 
-export const StartAndCallSettings = (): ReactNode => {
+export const CountdownAndVoiceSettings = (): ReactNode => {
     const styles = useStyles();
     const { speech, logError } = useServices();
     const [getReadySec, saveGetReadySec] = useSetting('getReadySec');
