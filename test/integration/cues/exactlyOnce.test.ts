@@ -5,7 +5,7 @@ import type { ActiveRun } from '@src/core/run/schema';
 import type { Settings } from '@src/core/settings/schema';
 import { addChangeListener } from '@src/state/addChangeListener';
 
-import { MAX_REMINDERS } from '../../fixtures/maxReminders';
+import { MAX_REMINDERS } from '../../fixtures/reminders';
 import { buildGroup, buildPhase, buildRoutine } from '../../fixtures/routines';
 import { createPhone, launchRuntime } from '../../helpers/runtime';
 import { advanceTime } from '../../helpers/time';

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { MAX_REMINDERS } from '../../fixtures/maxReminders';
+import { MAX_REMINDERS } from '../../fixtures/reminders';
 import {
     buildGroup,
     buildPhase,

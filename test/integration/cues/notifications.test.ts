@@ -1,7 +1,7 @@
 import { getRemainingSec } from '@src/core/run/selectors';
 
 import type { FakePhone } from '../../fakes/FakePhone';
-import { MAX_REMINDERS } from '../../fixtures/maxReminders';
+import { MAX_REMINDERS } from '../../fixtures/reminders';
 import {
     buildPhase,
     buildRoutine,
