@@ -12,7 +12,7 @@ export const useStyles = defineStyles(({ colors }) => ({
         alignItems: 'center',
         justifyContent: 'center',
         gap: 8,
-        paddingHorizontal: 16,
+        paddingHorizontal: 14,
         paddingVertical: 4,
         borderRadius: PILL_RADIUS,
     },

@@ -36,7 +36,7 @@ export const Button = ({
             {icon && <Icon name={icon} size={20} color={labelStyle.color} />}
             <ThemedText
                 variant={isCompact ? 'label' : 'strong'}
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={1.4}
                 style={[styles.label, labelStyle]}
             >
                 {label}

@@ -22,7 +22,12 @@ export const StatRow = ({
                 style={[styles.stat, isCentered && styles.centered]}
             >
                 <ThemedText variant="largeNumber">{value}</ThemedText>
-                <ThemedText variant="caption" tone="secondaryText">
+                <ThemedText
+                    variant="caption"
+                    tone="secondaryText"
+                    maxFontSizeMultiplier={1.4}
+                    style={isCentered && styles.centeredLabel}
+                >
                     {label}
                 </ThemedText>
             </View>

@@ -14,11 +14,10 @@ export const styles = StyleSheet.create({
         borderRadius: PILL_RADIUS,
     },
     name: {
-        ...getDisplaySize(36),
         maxWidth: '100%',
         marginTop: 10,
         textAlign: 'center',
     },
     centered: { textAlign: 'center' },
-    total: { ...getDisplaySize(96), marginBottom: -6 },
+    total: { ...getDisplaySize(90), marginBottom: -6 },
 });

@@ -11,6 +11,7 @@ export const styles = StyleSheet.create({
         alignContent: 'center',
         justifyContent: 'center',
         gap: GAP,
+        marginHorizontal: -GAP,
     },
-    column: { width: 3 * CONTROL_SIZE + 2 * GAP + 1 },
+    column: { marginHorizontal: 0, width: 3 * CONTROL_SIZE + 2 * GAP + 1 },
 });

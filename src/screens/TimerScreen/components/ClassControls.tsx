@@ -7,7 +7,7 @@ import { styles } from './ClassControls.styles';
 import { ControlButton } from './ControlButton';
 import type { LayoutProps } from './RingLayout';
 
-const BUTTON_NAMES = [
+const COLUMN_ORDER = [
     'previous',
     'pause',
     'next',
@@ -15,6 +15,15 @@ const BUTTON_NAMES = [
     'lock',
     'extend',
     'display',
+] as const;
+const ROW_ORDER = [
+    'stop',
+    'previous',
+    'pause',
+    'next',
+    'extend',
+    'display',
+    'lock',
 ] as const;
 
 interface ClassControlsProps extends LayoutProps {
@@ -28,7 +37,7 @@ export const ClassControls = ({
     isColumn,
 }: ClassControlsProps): ReactNode => (
     <View style={[styles.controls, isColumn && styles.column]}>
-        {BUTTON_NAMES.map((name) => (
+        {(isColumn ? COLUMN_ORDER : ROW_ORDER).map((name) => (
             <ControlButton
                 key={name}
                 run={run}

@@ -28,20 +28,28 @@ export const ClassLayout = ({ run, buttons }: LayoutProps): ReactNode => {
         MIN_SCALE,
         Math.min(width / BASE_WIDTH, height / BASE_HEIGHT),
     );
-    // A phone held upright, a squarish tablet: the digits need the full width.
+    // In a narrower window, such as a tablet's, the digits need the full width.
     const isWide = width / height > 1.6;
     const isPortrait = height > width;
-    const detail = <PhaseDetail run={run} fontSize={34 * scale} />;
+    // "Get ready" and "Round 50/50" fit side by side in 12 em.
+    const titleSize = Math.min(52 * scale, width / 12);
+    const detail = (
+        <PhaseDetail
+            run={run}
+            fontSize={34 * scale}
+            textAlign={isPortrait ? 'center' : 'left'}
+        />
+    );
 
     return (
         <View style={[styles.layout, { paddingHorizontal: 20 * scale }]}>
             <StatusBar hidden />
             <View style={styles.row}>
-                <PhaseName run={run} fontSize={52 * scale} />
+                <PhaseName run={run} fontSize={titleSize} />
                 <View style={[styles.detail, { height: 64 * scale }]}>
                     {!isPortrait && detail}
                 </View>
-                <SizedText fontSize={52 * scale}>
+                <SizedText fontSize={titleSize}>
                     {describePosition(run)}
                 </SizedText>
             </View>

@@ -19,8 +19,8 @@ import { styles } from './Countdown.styles';
 import { SizedText } from './SizedText';
 
 // The metrics of the tabular figures of Barlow Condensed Bold.
-const DIGIT_WIDTH_EM = 0.48;
-const COLON_WIDTH_EM = 0.27;
+const DIGIT_WIDTH_EM = 0.498;
+const COLON_WIDTH_EM = 0.275;
 const DIGIT_HEIGHT_EM = 0.76;
 
 interface CountdownProps {

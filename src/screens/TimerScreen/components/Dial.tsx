@@ -29,7 +29,7 @@ export const Dial = ({ run }: DialProps): ReactNode => {
                 <View style={[styles.middleSlot, { height: size * 0.4 }]}>
                     <Countdown
                         run={run}
-                        maxSize={{ width: size * 0.745, height: size * 0.4 }}
+                        maxSize={{ width: size * 0.77, height: size * 0.4 }}
                     />
                 </View>
                 <View style={[styles.bottomSlot, slot]}>

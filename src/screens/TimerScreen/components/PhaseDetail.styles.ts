@@ -9,5 +9,5 @@ export const styles = StyleSheet.create({
         paddingVertical: 3,
         borderRadius: DIALOG_RADIUS,
     },
-    text: { maxWidth: '100%', textAlign: 'center' },
+    text: { maxWidth: '100%' },
 });

@@ -17,10 +17,15 @@ const MAX_SINGLE_LINE_LENGTH = 18;
 interface PhaseDetailProps {
     run: ActiveRun;
     fontSize: number;
+    textAlign?: 'left' | 'center';
 }
 
 /** Shows the first that applies: "Paused", a callout, the step's label. */
-export const PhaseDetail = ({ run, fontSize }: PhaseDetailProps): ReactNode => {
+export const PhaseDetail = ({
+    run,
+    fontSize,
+    textAlign = 'center',
+}: PhaseDetailProps): ReactNode => {
     const { colors } = useTheme();
     const { accent } = useRunColors(run);
     const callout = useCallout(run);
@@ -51,7 +56,7 @@ export const PhaseDetail = ({ run, fontSize }: PhaseDetailProps): ReactNode => {
                     tone="inverseText"
                     fontSize={fontSize * scale * 1.2}
                     numberOfLines={2}
-                    style={styles.text}
+                    style={[styles.text, { textAlign }]}
                 >
                     {text}
                 </SizedText>
@@ -63,7 +68,7 @@ export const PhaseDetail = ({ run, fontSize }: PhaseDetailProps): ReactNode => {
             variant="callout"
             fontSize={fontSize * scale}
             numberOfLines={2}
-            style={styles.text}
+            style={[styles.text, { textAlign }]}
         >
             {text}
         </SizedText>
