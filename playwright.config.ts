@@ -22,6 +22,7 @@ export default defineConfig({
     projects: [
         { name: 'flows', testDir: 'test/e2e' },
         { name: 'screenshots', testDir: 'scripts/screenshots' },
+        { name: 'bench', testDir: 'scripts/bench', timeout: 300_000 },
     ],
     webServer: {
         command: `sirv dist/preview --host 127.0.0.1 --port ${PORT} --quiet`,
