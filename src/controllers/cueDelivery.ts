@@ -34,9 +34,11 @@ export const startCueDelivery = (
 ): CueDelivery => {
     const { services, stores } = context;
     const loop = createAudioLoop(services, () => playback.processTick());
-    const notifications = createCueNotifications(services, loop.isPlaying);
-    const playback = createCuePlayback(context, notifications);
     const ongoing = createOngoingNotification(context);
+    // On Android, timers also need the service of the ongoing notification.
+    const canPlayLocked = (): boolean => loop.isPlaying() && ongoing.isShown();
+    const notifications = createCueNotifications(services, canPlayLocked);
+    const playback = createCuePlayback(context, notifications);
     const releaseTimeout = createTimeout(services.lifecycle);
     let reminderCount = MAX_REMINDER_NOTIFICATION_COUNT;
 

@@ -31,7 +31,7 @@ export interface CueNotifications {
 
 export const createCueNotifications = (
     services: Services,
-    isLoopPlaying: () => boolean,
+    canPlayLocked: () => boolean,
 ): CueNotifications => {
     const { notifier } = services;
     const entries = new Map<string, Entry>();
@@ -88,7 +88,7 @@ export const createCueNotifications = (
             return false;
         }
         const isOutdated = requests.get(request.id) !== request;
-        return isOutdated || (leadMs <= HANDOVER_LEAD_MS && isLoopPlaying());
+        return isOutdated || (leadMs <= HANDOVER_LEAD_MS && canPlayLocked());
     };
 
     const reconcile = (): void => {

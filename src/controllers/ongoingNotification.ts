@@ -10,6 +10,7 @@ export interface OngoingNotification {
     update: () => void;
     /** Removes the notification, unless a run is in progress by then. */
     clear: () => void;
+    isShown: () => boolean;
     waitUntilIdle: () => Promise<unknown>;
 }
 
@@ -55,6 +56,7 @@ export const createOngoingNotification = ({
             }
         },
         clear: () => void queue.enqueue(clearUnlessInProgress),
+        isShown: () => isShown,
         waitUntilIdle: queue.waitUntilIdle,
     };
 };

@@ -195,6 +195,17 @@ describe.each(['throw', 'reject', 'hang'] as const)(
     },
 );
 
+test('while the ongoing notification is refused, cues keep their notifications', async () => {
+    const phone = createPhone();
+    phone.notifierBehavior.getOutcome = (method) =>
+        method === 'showOngoing' ? 'reject' : 'resolve';
+    await startOnPhone(phone, KICKS);
+
+    await advanceSeconds(36.5);
+
+    expect(phone.notifications.listPending('cue')).toHaveLength(9);
+});
+
 test('a cancellation that resolves too late leaves the cue to its notification', async () => {
     const { phone } = await startTraining(KICKS);
     phone.notifierBehavior.getLatencyMs = (method) =>
