@@ -4,6 +4,9 @@ import { View } from 'react-native';
 import { Pill } from './Pill';
 import { styles } from './PillGroup.styles';
 
+// Shared equally between the pills; the rest of the row is for the gaps.
+const PILLS_WIDTH_PERCENT = 90;
+
 interface PillGroupProps<T> {
     /** The accessibility label of the group. */
     label: string;
@@ -26,7 +29,10 @@ export const PillGroup = <T extends string | number>({
                 label={option.label}
                 isSelected={option.value === value}
                 onPress={() => onChange(option.value)}
-                style={styles.pill}
+                style={[
+                    styles.pill,
+                    { minWidth: `${PILLS_WIDTH_PERCENT / options.length}%` },
+                ]}
             />
         ))}
     </View>
