@@ -27,7 +27,7 @@ const SPOKEN_CALL_OPTIONS = [
 const SPOKEN_CALL_HINTS: Record<Settings['spokenCalls'], string> = {
     off: 'A voice calls each phase',
     english: 'Says the phase and the round',
-    dojang: 'Junbi, sijak, gyodae, swieo, geuman',
+    dojang: 'Says commands in Korean',
 };
 
 interface ChoiceSectionProps {
