@@ -15,6 +15,11 @@ export const useStartRoutine = (): ((routine: Routine) => void) => {
 
     return useCallback(
         (routine) => {
+            // A start adds a row to Recent, so the second tap of a double tap
+            // can hit another routine's button while the Timer opens.
+            if (!navigation.isFocused()) {
+                return;
+            }
             const openTimer = (): void => {
                 if (!navigation.isFocused()) {
                     return;
@@ -37,7 +42,6 @@ export const useStartRoutine = (): ((routine: Routine) => void) => {
             if (!run || !isRunInProgress(run)) {
                 startRoutine();
             } else if (run.routineId === routine.id) {
-                // This also makes a double tap start one run.
                 openTimer();
             } else {
                 stores.feedback.getState().showPrompt({

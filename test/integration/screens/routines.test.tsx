@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import * as expandRoutineModule from '@src/core/routine/expandRoutine';
 import { PRESETS } from '@src/core/routine/presets';
@@ -7,6 +7,7 @@ import { buildNumberedRoutines } from '../../fixtures/routineLists';
 import { buildRoutine, KICKS } from '../../fixtures/routines';
 import {
     launchApp,
+    performAction,
     pressButton,
     restartApp,
     typeText,
@@ -121,6 +122,16 @@ test('a double tap on Start starts one run on one Timer', async () => {
 
     expect(phone.listTones()).toHaveLength(1);
     expect(listSections().Recent).toEqual(['Kicks']);
+});
+
+test('a second tap that hits another row while the Timer opens is ignored', async () => {
+    await launchApp({ routines: [KICKS] });
+    const otherButton = screen.getByLabelText('Start Basic class');
+    await pressButton('Start Kicks');
+
+    await performAction(() => fireEvent.press(otherButton));
+
+    expect(screen.queryByText('Switch routines?')).toBeNull();
 });
 
 test.each(['겨루기 🥋', '<b>Kicks</b>', '100%s'])(
