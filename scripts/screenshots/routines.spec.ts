@@ -38,6 +38,7 @@ const pressRow = (page: Page, name: string, delay = 0): Promise<void> =>
 const runInBackground = async (page: Page, name: string): Promise<void> => {
     await getButton(page, `Start ${name}`).click();
     await getButton(page, 'Close timer').click();
+    await page.getByRole('heading', { name: 'Favorites' }).hover();
 };
 
 captureWithRoutines('routines-empty', []);

@@ -18,8 +18,7 @@ import { Timeline } from './Timeline';
 
 interface RoutineOverviewProps {
     routine: RoutineDraft;
-    /** `heading` below a screen title. */
-    titleVariant?: 'title' | 'heading';
+    titleVariant: 'title' | 'heading';
     description?: string;
     /** The formatted time of day at which a run started now would end. */
     endTime?: string;
@@ -40,7 +39,7 @@ const renderItem = ({ item }: ListRenderItemInfo<Item>): ReactElement => (
 /** The scrolling, read-only view of a routine: name, totals and phases. */
 export const RoutineOverview = ({
     routine,
-    titleVariant = 'title',
+    titleVariant,
     description,
     endTime,
 }: RoutineOverviewProps): ReactNode => {

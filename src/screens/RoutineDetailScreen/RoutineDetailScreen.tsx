@@ -17,6 +17,9 @@ import { findRoutine } from '@src/state/routinesStore';
 import { useEndTime } from './hooks/useEndTime';
 import { useShareRoutine } from './hooks/useShareRoutine';
 
+// A longer name takes smaller type, or it would fill a small screen.
+const MAX_TITLE_LENGTH = 20;
+
 export const RoutineDetailScreen = ({
     navigation,
     route,
@@ -65,6 +68,9 @@ export const RoutineDetailScreen = ({
             </Header>
             <RoutineOverview
                 routine={routine}
+                titleVariant={
+                    routine.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'
+                }
                 description={
                     'description' in routine ? routine.description : undefined
                 }

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import * as listRoutinesModule from '@src/core/routine/listRoutines';
+
 import { buildRoutine, KICKS } from '../../fixtures/routines';
 import {
     buildLongestPhases,
@@ -42,9 +44,9 @@ const expectPreview = () => {
     expect(screen.getByLabelText('Save routine')).toBeVisible();
 };
 
-describe('Share', () => {
-    afterEach(() => jest.restoreAllMocks());
+afterEach(() => jest.restoreAllMocks());
 
+describe('Share', () => {
     test('sends the outline and the link', async () => {
         const phone = await launchApp({ routines: [SHARED_ROUTINE] });
         await openRoutine(SHARED_ROUTINE.name);
@@ -159,6 +161,23 @@ describe('an incoming link', () => {
         expect(screen.getByLabelText('New routine')).toBeVisible();
     });
 
+    test('does not open again after Retry on the error screen', async () => {
+        await launchFromUrl(SHARED_LINK);
+        await pressButton('Back');
+        jest.spyOn(console, 'error').mockImplementation();
+        const listSpy = jest
+            .spyOn(listRoutinesModule, 'listRecent')
+            .mockImplementation(() => {
+                throw new Error('listRecent failed during a render');
+            });
+        await pressButton('Favorite Basic class');
+        listSpy.mockRestore();
+
+        await pressButton('Retry');
+
+        expect(screen.getByLabelText('New routine')).toBeVisible();
+    });
+
     test('replaces the error of an earlier link', async () => {
         const phone = await launchFromUrl('sijak://routine/2/abc');
         expect(screen.getByRole('alert')).toHaveTextContent(/newer version/);
@@ -198,17 +217,19 @@ describe('an incoming link', () => {
         expect(screen.getByLabelText('Name')).toHaveDisplayValue('Unsaved');
     });
 
-    test("hides the Editor's dialog until the user returns", async () => {
+    test("hides the Editor's dialog, and keeps its input for the return", async () => {
         const phone = await launchApp();
         await pressButton('New routine');
-        await pressButton('Partner drill');
-        const countDialogs = () =>
-            screen.root.findAll(({ type }) => String(type) === 'Modal').length;
+        await pressButton('Add phase');
+        await typeText('Label (optional)', 'Unsaved');
 
         await performAction(() => phone.openUrl(SHARED_LINK));
-        expect(countDialogs()).toBe(0);
+        expect(screen.UNSAFE_queryByProps({ visible: true })).toBeNull();
         await pressButton('Back');
-        expect(countDialogs()).toBe(1);
+
+        expect(screen.getByLabelText('Label (optional)')).toHaveDisplayValue(
+            'Unsaved',
+        );
     });
 
     test('lets a run continue', async () => {
