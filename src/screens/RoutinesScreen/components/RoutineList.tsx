@@ -68,7 +68,7 @@ export const RoutineList = ({
             ListEmptyComponent={
                 <View style={contentStyles.listItem}>
                     <EmptyState
-                        message={`No routines match “${query}”. Try another name.`}
+                        message={`No routines match “${query}”.\nTry another name.`}
                     />
                 </View>
             }

@@ -16,6 +16,8 @@ import { useTheme } from '@src/theme/theme';
 
 import { useStyles } from './RoutineRow.styles';
 
+const CANCEL_ACTION: PromptAction = { label: 'Cancel', variant: 'secondary' };
+
 interface RoutineRowProps {
     routine: Routine;
     actions: RoutineActions;
@@ -63,10 +65,10 @@ export const RoutineRow = memo(
                 message: routine.isPreset
                     ? 'Presets are read-only. Duplicate this one to make it your own.'
                     : size,
-                actions: [
-                    ...menuActions,
-                    { label: 'Cancel', variant: 'secondary' },
-                ],
+                // Cancel is first in a row of two buttons, and last in a column.
+                actions: routine.isPreset
+                    ? [CANCEL_ACTION, ...menuActions]
+                    : [...menuActions, CANCEL_ACTION],
             });
 
         return (
