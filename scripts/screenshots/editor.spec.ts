@@ -69,6 +69,10 @@ captureNew('partner-drill-errors', async (page) => {
     await pressButtons(page, ['Partner drill']);
     await getField(page, 'Rest seconds').fill('3');
     await getField(page, 'Rounds').fill('99');
+});
+captureNew('dialog-discard', async (page) => {
+    await pressButtons(page, ['Partner drill', 'Increase rounds']);
+    await page.getByRole('dialog').waitFor();
     await page.keyboard.press('Escape');
 });
 

@@ -200,3 +200,32 @@ test('a short swipe neither deletes nor opens the phase', async ({ page }) => {
 
     await expectPhaseRows(page, CLASS_ROWS);
 });
+
+test('a tap on a drag handle leaves the rows usable', async ({ page }) => {
+    await openInEditor(page, CLASS);
+
+    await page.getByTestId('drag-handle').first().click();
+    await getButton(page, 'Increase repeat').click();
+
+    await expect(getField(page, 'Repeat')).toHaveValue('4×');
+});
+
+test('consecutive drags land on target in a scrolled list', async ({
+    page,
+}) => {
+    const phases = Array.from({ length: 14 }, (_, index) =>
+        buildPhase('kicks', 10 + index),
+    );
+    await openInEditor(page, buildRoutine('Ladder', phases));
+    const listRows = (lastSeconds: number[]) =>
+        [10, 11, 12, 13, 14, 15, 16, 17, 18, 19, ...lastSeconds].map(
+            (seconds) => `Kicks 0:${seconds}`,
+        );
+    await getVisibleText(page, /^Drag to reorder/).scrollIntoViewIfNeeded();
+
+    await dragHandle(page, 10, 80);
+    await expectPhaseRows(page, listRows([21, 20, 22, 23]));
+    await dragHandle(page, 11, 80);
+
+    await expectPhaseRows(page, listRows([21, 22, 20, 23]));
+});

@@ -7,6 +7,7 @@ import { Header } from '@src/components/layout/Header';
 import { Screen } from '@src/components/layout/Screen';
 import { findRowError, listEditorRows } from '@src/core/routine/editorRows';
 import {
+    findSizeError,
     routineDraftSchema,
     type RoutineDraft,
 } from '@src/core/routine/schema';
@@ -47,6 +48,7 @@ export const EditorScreen = ({
     const { request, openDialog, closeDialog } = useDialogRequest();
     const saveDraft = useSaveAndLeave(routine?.id, form.formState.isDirty);
     const [isTotalHidden, setIsTotalHidden] = useState(false);
+    const hiddenSizeError = isTotalHidden ? findSizeError(items) : null;
 
     const submitForm = form.handleSubmit(saveDraft, (errors) => {
         const invalidRow = listEditorRows(items).find(findRowError);
@@ -74,6 +76,7 @@ export const EditorScreen = ({
                 }
             />
             <EditorFooter
+                errorMessage={hiddenSizeError ?? undefined}
                 openDialog={openDialog}
                 onCancel={() => navigation.goBack()}
                 onSave={() => {

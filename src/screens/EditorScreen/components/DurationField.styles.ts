@@ -17,5 +17,7 @@ export const useStyles = defineStyles(({ colors }) => ({
         borderRadius: CARD_RADIUS,
         backgroundColor: colors.control,
     },
+    // Without padding, all five fit one row of the narrowest phone.
+    pill: { flex: 1, paddingHorizontal: 0 },
     input: { ...getDisplaySize(52), width: '100%', textAlign: 'center' },
 }));

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ErrorText } from '@src/components/ui/ErrorText';
 import { IconButton } from '@src/components/ui/IconButton';
 import { NumberInput } from '@src/components/ui/NumberInput';
-import { PillGroup } from '@src/components/ui/PillGroup';
+import { Pill } from '@src/components/ui/Pill';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { MAX_DURATION_SEC, MIN_DURATION_SEC } from '@src/core/routine/limits';
 import { durationSchema } from '@src/core/routine/schema';
@@ -15,10 +15,7 @@ import { useTheme } from '@src/theme/theme';
 import { useDurationInputs } from '../hooks/useDurationInputs';
 import { useStyles } from './DurationField.styles';
 
-const COMMON_DURATIONS = [15, 30, 60, 120, 300].map((value) => ({
-    value,
-    label: formatDuration(value),
-}));
+const COMMON_DURATIONS_SEC = [15, 30, 60, 120, 300];
 
 interface DurationFieldProps {
     value: number;
@@ -83,12 +80,21 @@ export const DurationField = ({
                     durationSchema.safeParse(value).error?.issues[0]?.message
                 }
             />
-            <PillGroup
-                label="Common durations"
-                options={COMMON_DURATIONS}
-                value={value}
-                onChange={setDuration}
-            />
+            <View
+                role="radiogroup"
+                aria-label="Common durations"
+                style={styles.row}
+            >
+                {COMMON_DURATIONS_SEC.map((durationSec) => (
+                    <Pill
+                        key={durationSec}
+                        label={formatDuration(durationSec)}
+                        isSelected={durationSec === value}
+                        onPress={() => setDuration(durationSec)}
+                        style={styles.pill}
+                    />
+                ))}
+            </View>
         </>
     );
 };

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { ButtonRow } from '@src/components/layout/ButtonRow';
 import { Footer } from '@src/components/layout/Footer';
 import { Button } from '@src/components/ui/Button';
+import { ErrorText } from '@src/components/ui/ErrorText';
 
 import type { OpenDialog } from '../hooks/useDialogRequest';
 import { styles } from './EditorFooter.styles';
@@ -15,17 +16,20 @@ const ADD_BUTTONS = [
 ] as const;
 
 interface EditorFooterProps {
+    errorMessage: string | undefined;
     openDialog: OpenDialog;
     onCancel: () => void;
     onSave: () => void;
 }
 
 export const EditorFooter = ({
+    errorMessage,
     openDialog,
     onCancel,
     onSave,
 }: EditorFooterProps): ReactNode => (
     <Footer>
+        <ErrorText message={errorMessage} />
         <View style={styles.addRow}>
             {ADD_BUTTONS.map(({ kind, label }) => (
                 <Button

@@ -20,8 +20,8 @@ const HINTS: { icon: IconName; title: string; text: string }[] = [
     },
     {
         icon: 'people-outline',
-        title: 'Training in pairs?',
-        text: 'A partner drill adds attack, defense and rest.',
+        title: 'Pair up in a partner drill',
+        text: 'Rounds of attack, defense and rest.',
     },
 ];
 

@@ -4,7 +4,6 @@ import { CARD_PADDING, TOUCH_TARGET_SIZE } from '@src/theme/metrics';
 
 export const styles = StyleSheet.create({
     content: {
-        flex: 1,
         paddingLeft: CARD_PADDING,
         paddingTop: 8,
         paddingBottom: 4,

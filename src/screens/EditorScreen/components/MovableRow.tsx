@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -31,6 +31,7 @@ export const MovableRow = ({
 }: MovableRowProps): ReactNode => {
     const styles = useStyles();
     const { colors } = useTheme();
+    const [isSwiping, setIsSwiping] = useState(false);
     return (
         <View style={shape !== 'child' && styles.spaced}>
             <Swipeable
@@ -38,6 +39,8 @@ export const MovableRow = ({
                 hitSlop={SWIPE_HIT_SLOP}
                 rightThreshold={DELETE_DISTANCE}
                 overshootRight={false}
+                onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+                onSwipeableWillClose={() => setIsSwiping(false)}
                 onSwipeableWillOpen={onDelete}
                 renderRightActions={() => (
                     <View style={styles.deletePanel}>
@@ -47,7 +50,9 @@ export const MovableRow = ({
                 containerStyle={[styles[shape], isDragged && styles.dragged]}
                 childrenContainerStyle={[styles.content, styles[shape]]}
             >
-                {children}
+                <View style={[styles.body, isSwiping && styles.swiping]}>
+                    {children}
+                </View>
                 <Pressable
                     aria-hidden
                     tabIndex={-1}

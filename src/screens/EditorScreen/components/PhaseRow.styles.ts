@@ -3,6 +3,6 @@ import { StyleSheet } from 'react-native';
 import { CARD_PADDING } from '@src/theme/metrics';
 
 export const styles = StyleSheet.create({
-    button: { flex: 1, paddingLeft: CARD_PADDING },
+    button: { paddingLeft: CARD_PADDING },
     indented: { paddingLeft: CARD_PADDING + 16 },
 });
