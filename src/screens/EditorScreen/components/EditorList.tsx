@@ -125,7 +125,7 @@ export const EditorList = ({
             initialNumToRender={14}
             windowSize={7}
             keyboardShouldPersistTaps="handled"
-            containerStyle={styles.list}
+            containerStyle={styles.container}
             style={styles.list}
             contentContainerStyle={styles.content}
             {...scrollProps}

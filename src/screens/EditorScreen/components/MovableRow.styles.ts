@@ -16,8 +16,6 @@ export const useStyles = defineStyles(({ colors }) => ({
         backgroundColor: colors.card,
     },
     body: { flex: 1 },
-    // The release of a swipe must not press the row.
-    swiping: { pointerEvents: 'none' },
     dragged: {
         borderRadius: CARD_RADIUS,
         outlineWidth: 1,

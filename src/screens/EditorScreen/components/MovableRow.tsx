@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -18,6 +18,8 @@ interface MovableRowProps {
     isDragged: boolean;
     onDrag: () => void;
     onDelete: () => void;
+    /** Called when a swipe is released too early to delete. */
+    onSwipeCancel?: () => void;
     children: ReactNode;
 }
 
@@ -27,11 +29,11 @@ export const MovableRow = ({
     isDragged,
     onDrag,
     onDelete,
+    onSwipeCancel,
     children,
 }: MovableRowProps): ReactNode => {
     const styles = useStyles();
     const { colors } = useTheme();
-    const [isSwiping, setIsSwiping] = useState(false);
     return (
         <View style={shape !== 'child' && styles.spaced}>
             <Swipeable
@@ -39,8 +41,7 @@ export const MovableRow = ({
                 hitSlop={SWIPE_HIT_SLOP}
                 rightThreshold={DELETE_DISTANCE}
                 overshootRight={false}
-                onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-                onSwipeableWillClose={() => setIsSwiping(false)}
+                onSwipeableWillClose={onSwipeCancel}
                 onSwipeableWillOpen={onDelete}
                 renderRightActions={() => (
                     <View style={styles.deletePanel}>
@@ -50,11 +51,10 @@ export const MovableRow = ({
                 containerStyle={[styles[shape], isDragged && styles.dragged]}
                 childrenContainerStyle={[styles.content, styles[shape]]}
             >
-                <View style={[styles.body, isSwiping && styles.swiping]}>
-                    {children}
-                </View>
+                <View style={styles.body}>{children}</View>
                 <Pressable
                     aria-hidden
+                    accessible={false}
                     tabIndex={-1}
                     testID="drag-handle"
                     onPressIn={onDrag}
