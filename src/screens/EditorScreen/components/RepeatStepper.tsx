@@ -38,7 +38,7 @@ export const RepeatStepper = ({
             text={`${value}×`}
             onChange={onChange}
             {...focusProps}
-            style={styles.input}
+            style={[styles.input, styles.repeat]}
         />
     </Stepper>
 );

@@ -10,6 +10,8 @@ export const styles = StyleSheet.create({
         height: TOUCH_TARGET_SIZE,
         textAlign: 'center',
     },
+    // Fits `50×` at the largest font scale.
+    repeat: { width: 52 },
     minutes: { paddingRight: 2, textAlign: 'right' },
     seconds: { paddingLeft: 2, textAlign: 'left' },
 });
