@@ -35,11 +35,6 @@ export const startReminderScheduler = (
     };
 
     const rescheduleReminders = async (): Promise<void> => {
-        const cancelResult = await attemptCall(
-            services,
-            'notifier.cancelAll',
-            () => notifier.cancelAll('reminder'),
-        );
         const notifications =
             stores.permission.getState().permission === 'granted'
                 ? listReminderNotifications(
@@ -50,6 +45,13 @@ export const startReminderScheduler = (
         const allowedNotifications = notifications.slice(
             0,
             MAX_REMINDER_NOTIFICATION_COUNT,
+        );
+        // Scheduling an id replaces it, so a suspension here loses no reminder.
+        const keptIds = allowedNotifications.map(({ id }) => id);
+        const cancelResult = await attemptCall(
+            services,
+            'notifier.cancelAll',
+            () => notifier.cancelAll('reminder', keptIds),
         );
         await reserveCapacity(allowedNotifications.length);
         const results = await Promise.all(

@@ -46,8 +46,8 @@ export interface Notifier {
     /** Resolves with `ok: false` when nothing was scheduled. */
     schedule: (request: NotificationRequest) => Promise<{ ok: boolean }>;
     cancel: (id: string) => Promise<void>;
-    /** Cancels the pending and dismisses the presented notifications. */
-    cancelAll: (group: NotificationGroup) => Promise<void>;
+    /** Cancels the pending and dismisses the presented ones, but `keptIds`. */
+    cancelAll: (group: NotificationGroup, keptIds?: string[]) => Promise<void>;
     showOngoing: (content: OngoingContent) => Promise<void>;
     updateOngoing: (content: OngoingContent) => Promise<void>;
     clearOngoing: () => Promise<void>;

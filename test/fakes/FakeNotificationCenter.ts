@@ -52,8 +52,10 @@ export class FakeNotificationCenter {
         this.pending.delete(id);
     }
 
-    removeGroup(group: string) {
-        this.listPending(group).forEach(({ id }) => this.remove(id));
+    removeGroup(group: string, keptIds: string[] = []) {
+        this.listPending(group)
+            .filter(({ id }) => !keptIds.includes(id))
+            .forEach(({ id }) => this.remove(id));
         this.presented = this.presented.filter(
             ({ id }) => !id.startsWith(`${group}:`),
         );

@@ -41,8 +41,10 @@ export class FakeNotifier implements Notifier {
     cancel = (id: string) =>
         this.runCall('cancel', () => this.center.remove(id));
 
-    cancelAll = (group: NotificationGroup) =>
-        this.runCall('cancelAll', () => this.center.removeGroup(group));
+    cancelAll = (group: NotificationGroup, keptIds?: string[]) =>
+        this.runCall('cancelAll', () =>
+            this.center.removeGroup(group, keptIds),
+        );
 
     showOngoing = (content: OngoingContent) =>
         this.runCall('showOngoing', () => this.setOngoing(content));

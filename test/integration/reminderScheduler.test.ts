@@ -30,6 +30,18 @@ test('a relaunch leaves one notification per weekday, with no duplicate', async 
     expect(countPending(phone)).toBe(3);
 });
 
+test('a launch that is suspended before it schedules keeps the reminders', async () => {
+    const phone = createPhone({ reminders: [EVENING] });
+    await launchRuntime(phone);
+    phone.killProcess();
+    phone.notifierBehavior.getOutcome = (method) =>
+        method === 'schedule' ? 'hang' : 'resolve';
+
+    await launchRuntime(phone);
+
+    expect(countPending(phone)).toBe(3);
+});
+
 test('a launch restores lost notifications and removes those of no reminder', async () => {
     const phone = createPhone({ reminders: [buildReminder('07:00')] });
     await launchRuntime(phone);

@@ -30,19 +30,21 @@ const convertPermission = ({
 const getPermission = async (): Promise<NotificationPermission> =>
     convertPermission(await Notifications.getPermissionsAsync());
 
-const cancelGroup = async (group: NotificationGroup): Promise<void> => {
+const cancelGroup: Notifier['cancelAll'] = async (group, keptIds = []) => {
+    const shouldRemove = (id: string): boolean =>
+        isInGroup(id, group) && !keptIds.includes(id);
     const scheduled = await Notifications.getAllScheduledNotificationsAsync();
     await Promise.all(
         scheduled
             .map(({ identifier }) => identifier)
-            .filter((id) => isInGroup(id, group))
+            .filter(shouldRemove)
             .map((id) => Notifications.cancelScheduledNotificationAsync(id)),
     );
     const presented = await Notifications.getPresentedNotificationsAsync();
     await Promise.all(
         presented
             .map(({ request }) => request.identifier)
-            .filter((id) => isInGroup(id, group))
+            .filter(shouldRemove)
             .map((id) => Notifications.dismissNotificationAsync(id)),
     );
 };

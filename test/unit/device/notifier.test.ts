@@ -106,6 +106,19 @@ describe('cancellation', () => {
             ['cue:1'],
         ]);
     });
+
+    test('cancelAll leaves the kept ids', async () => {
+        library.getAllScheduledNotificationsAsync.mockResolvedValue(
+            ['reminder:1', 'reminder:2'].map((identifier) => ({ identifier })),
+        );
+        library.getPresentedNotificationsAsync.mockResolvedValue([]);
+
+        await notifier.cancelAll('reminder', ['reminder:1']);
+
+        expect(library.cancelScheduledNotificationAsync.mock.calls).toEqual([
+            ['reminder:2'],
+        ]);
+    });
 });
 
 describe('permission', () => {
