@@ -9,6 +9,8 @@ import {
     START_TIME,
 } from './previewPage';
 
+declare const recordSound: (url: string) => void;
+
 const getCountdown = (page: Page) => page.getByTestId('timer-remaining');
 
 /** Starts a routine on a stopped clock, so every reading is exact. */
@@ -30,7 +32,7 @@ test('Partner drill runs through 18 steps with sound to a saved Summary', async 
         const { play } = HTMLMediaElement.prototype;
         Object.assign(HTMLMediaElement.prototype, {
             play(this: HTMLMediaElement) {
-                window.recordSound(this.src);
+                recordSound(this.src);
                 return play.call(this);
             },
         });
