@@ -21,8 +21,8 @@ const COMMON_PATTERNS = [
         message: 'src/ must not import dev/ or test/.',
     },
     {
-        regex: '^(zod|date-fns|@expo/vector-icons)$',
-        message: 'Import by subpath: the package root adds to the bundle.',
+        regex: '^(zod|date-fns|@expo/vector-icons|@hookform/resolvers/zod)$',
+        message: 'This entry adds unused code to the bundle; import a subpath.',
     },
 ];
 

@@ -1,6 +1,7 @@
-import { BarlowCondensed_600SemiBold } from '@expo-google-fonts/barlow-condensed/600SemiBold';
-import { BarlowCondensed_700Bold } from '@expo-google-fonts/barlow-condensed/700Bold';
 import type { TextStyle } from 'react-native';
+
+import BarlowCondensed_600SemiBold from '@assets/fonts/BarlowCondensed_600SemiBold.ttf';
+import BarlowCondensed_700Bold from '@assets/fonts/BarlowCondensed_700Bold.ttf';
 
 export const FONT_ASSETS = {
     BarlowCondensed_600SemiBold,

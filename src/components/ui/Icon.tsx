@@ -1,9 +1,14 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactNode } from 'react';
 
+import iconGlyphs from '@assets/fonts/iconGlyphs.json';
+import iconFont from '@assets/fonts/Ionicons.ttf';
 import { useTheme } from '@src/theme/theme';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+// To add an icon, list it in scripts/assets/iconNames.ts and generate the assets.
+const Ionicons = createIconSet(iconGlyphs, 'ionicons', iconFont);
+
+export type IconName = keyof typeof iconGlyphs;
 
 export const ICON_FONT_ASSETS = Ionicons.font;
 

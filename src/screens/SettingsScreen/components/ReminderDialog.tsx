@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -39,7 +39,9 @@ export const ReminderDialog = ({
     const [failureMessage, setFailureMessage] = useState<string>();
     const { control, handleSubmit } = useForm({
         defaultValues: getFormValues(reminder, uses24HourClock),
-        resolver: zodResolver(createReminderFormSchema(uses24HourClock)),
+        resolver: standardSchemaResolver(
+            createReminderFormSchema(uses24HourClock),
+        ),
     });
 
     // A toast is hidden behind a native modal, so the dialog shows the failure.
