@@ -27,11 +27,8 @@ const launchApp = async (context: AppContext): Promise<CueDelivery> => {
         stores.routines.getState().load(),
         stores.reminders.getState().load(),
     ]);
-    if (snapshot) {
-        stores.run.getState().restore(snapshot);
-    }
 
-    const recorder = startRunRecorder(context, snapshot?.unsavedSessions ?? []);
+    const recorder = startRunRecorder(context, snapshot);
     const delivery = startCueDelivery(context, recorder);
     startDisplayRefresh(context);
     startReminderScheduler(context, delivery.reserveCapacity);

@@ -65,7 +65,8 @@ export const createSessionsStore = ({
             return isComplete;
         };
 
-        const saveMonthOf = (
+        /** Applies `transform` to the month of `session`, and ends its retries. */
+        const writeSession = (
             session: Session,
             transform: (sessions: Session[]) => Session[],
         ): Promise<boolean> =>
@@ -74,23 +75,22 @@ export const createSessionsStore = ({
                 const storedMonth = repositories.sessions.getMonth(month);
                 setMonth(month, await storedMonth.update(transform));
                 publishSessions();
+                set({
+                    unsavedSessions: removeById(
+                        get().unsavedSessions,
+                        session.id,
+                    ),
+                });
             });
 
         const saveSession = async (session: Session): Promise<void> => {
             // The upsert records a run once, however often it is retried.
-            const isSaved = await saveMonthOf(session, (stored) =>
+            const isSaved = await writeSession(session, (stored) =>
                 upsertById(stored, session),
             );
-            set(
-                isSaved
-                    ? {
-                          unsavedSessions: removeById(
-                              get().unsavedSessions,
-                              session.id,
-                          ),
-                      }
-                    : { hasSaveFailed: true },
-            );
+            if (!isSaved) {
+                set({ hasSaveFailed: true });
+            }
         };
 
         return {
@@ -121,7 +121,7 @@ export const createSessionsStore = ({
                 await Promise.all(unsavedSessions.map(saveSession));
             },
             deleteSession: (session) =>
-                saveMonthOf(session, (stored) =>
+                writeSession(session, (stored) =>
                     removeById(stored, session.id),
                 ),
         };

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '@src/services/Services';
 
-/** An in-memory map whose reads and writes can be made to reject. */
+/** An in-memory map whose reads and writes can be made to reject or hang. */
 export class FakeStorage implements KeyValueStorage {
     values = new Map<string, string>();
     readKeys: string[] = [];
@@ -8,6 +8,8 @@ export class FakeStorage implements KeyValueStorage {
     /** A read or write rejects if its key matches. */
     failingReads: RegExp | null = null;
     failingWrites: RegExp | null = null;
+    /** `setItem` never settles if its key matches. */
+    hangingWrites: RegExp | null = null;
 
     getItem = async (key: string) => {
         if (this.failingReads?.test(key)) {
@@ -18,6 +20,9 @@ export class FakeStorage implements KeyValueStorage {
     };
 
     setItem = async (key: string, value: string) => {
+        if (this.hangingWrites?.test(key)) {
+            await new Promise(() => {});
+        }
         this.recordWrite(key);
         this.values.set(key, value);
     };

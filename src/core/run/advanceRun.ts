@@ -50,7 +50,9 @@ export const advanceRun = (run: ActiveRun, now: number): ActiveRun => {
 };
 
 /** Advances a stored run; no cue that was due before `now` will play. */
-export const restoreRun = (run: ActiveRun, now: number): ActiveRun => ({
-    ...reviseCues(advanceRun(run, now)),
-    cuesStartAt: now + 1,
-});
+export const restoreRun = (run: ActiveRun, now: number): ActiveRun => {
+    const revisedRun = reviseCues(advanceRun(run, now));
+    // The end of a run is later than `now` if the clock was set back since.
+    const cuesStartAt = Math.max(revisedRun.cuesStartAt, now + 1);
+    return { ...revisedRun, cuesStartAt };
+};
