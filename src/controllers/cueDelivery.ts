@@ -95,7 +95,6 @@ export const startCueDelivery = (
 
     const handleCheckpoint = (): void => {
         const { run } = stores.run.getState();
-        void attemptCall(services, 'speech.stop', services.speech.stop);
         updateSchedule();
         ongoing.update();
         if (run?.state === 'running') {

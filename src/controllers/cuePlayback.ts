@@ -1,4 +1,5 @@
 import { MAX_CUE_LATENESS_MS, type Cue } from '@src/core/cues/cue';
+import { getCountdownStartTime } from '@src/core/run/selectors';
 import { signalTone } from '@src/services/signalTone';
 import type { AppContext } from '@src/state/createAppContext';
 
@@ -27,6 +28,18 @@ export const createCuePlayback = (
 
     lifecycle.addForegroundListener((isForeground) => {
         foregroundSince = isForeground ? Date.now() : Infinity;
+    });
+
+    // Speech belongs to one countdown, so only an extension lets it continue.
+    stores.run.subscribe(({ checkpoint }, { checkpoint: previous }) => {
+        if (
+            checkpoint &&
+            previous &&
+            getCountdownStartTime(checkpoint) !==
+                getCountdownStartTime(previous)
+        ) {
+            void attemptCall(services, 'speech.stop', speech.stop);
+        }
     });
 
     const playCue = (cue: Cue, now: number): void => {

@@ -27,6 +27,7 @@ export class FakePhone {
         [];
     vibrations: VibrationLength[] = [];
     utterances: (Utterance & { spokenAt: number })[] = [];
+    speechStopCount = 0;
     sharedMessages: string[] = [];
     loggedErrors: string[] = [];
     isKeptAwake = false;
@@ -65,7 +66,7 @@ export class FakePhone {
                         ...utterance,
                         spokenAt: Date.now(),
                     }),
-                stop: async () => {},
+                stop: async () => void (this.speechStopCount += 1),
             },
             display: {
                 setKeepAwake: async (isEnabled) =>

@@ -1,6 +1,6 @@
 import type { ActiveRun } from '@src/core/run/schema';
 import {
-    getCountdownMs,
+    getCountdownStartTime,
     getCurrentStep,
     getNextIndex,
     isGettingReady,
@@ -123,12 +123,13 @@ const listEvents = (run: ActiveRun, settings: Settings): CueEvent[] => {
             createTransition(run, settings, run.steps.length, run.observedAt),
         ];
     }
+    const startsAt = getCountdownStartTime(run);
     const endsAt = run.phaseEndsAt;
-    if (endsAt === null) {
+    if (startsAt === null || endsAt === null) {
         return [];
     }
     return [
-        ...listStepEvents(run, settings, endsAt - getCountdownMs(run)),
+        ...listStepEvents(run, settings, startsAt),
         ...listWarnings(run, settings, endsAt),
         ...listComingTransitions(run, settings, endsAt),
     ];

@@ -35,6 +35,10 @@ export const getCountdownMs = (run: ActiveRun): number =>
               (run.extensionsSec[run.currentIndex] ?? 0)) *
           1000;
 
+/** Returns null unless running. An extension does not change the result. */
+export const getCountdownStartTime = (run: ActiveRun): number | null =>
+    run.phaseEndsAt === null ? null : run.phaseEndsAt - getCountdownMs(run);
+
 export const getRemainingMs = (run: ActiveRun): number =>
     run.phaseEndsAt === null
         ? run.remainingMsWhenPaused

@@ -98,6 +98,27 @@ test('after rapid skips only the step that was reached is spoken', async () => {
     expect(listTexts(phone)).toEqual(['Kicks, last round']);
 });
 
+test.each([
+    ['pause', 1],
+    ['skip', 1],
+    ['rewind', 1],
+    ['stop', 1],
+    ['extend', 0],
+] as const)(
+    '%s during a spoken call interrupts it %i times',
+    async (control, expectedStopCount) => {
+        const { phone, controls } = await startTraining(KICKS, {
+            settings: { spokenCalls: 'english' },
+        });
+        await advanceSeconds(1);
+        phone.speechStopCount = 0;
+
+        controls[control]();
+
+        expect(phone.speechStopCount).toBe(expectedStopCount);
+    },
+);
+
 test('sounds off silences speech too', async () => {
     const { phone } = await startTraining(REACTION, {
         settings: { spokenCalls: 'english', sound: false },
