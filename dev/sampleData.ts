@@ -1,9 +1,9 @@
 import type { Session } from '@src/core/history/schema';
 import type { Reminder } from '@src/core/reminder/schema';
+import { createGroup, createPhase } from '@src/core/routine/createItems';
 import { createRoutine } from '@src/core/routine/createRoutine';
-import type { PhaseType } from '@src/core/routine/phaseTypes';
 import { PRESETS } from '@src/core/routine/presets';
-import type { Group, Phase, Routine } from '@src/core/routine/schema';
+import type { Routine } from '@src/core/routine/schema';
 import { advanceRun } from '@src/core/run/advanceRun';
 import { buildSession } from '@src/core/run/buildSession';
 import { startRun } from '@src/core/run/startRun';
@@ -16,32 +16,13 @@ const SESSION_DAYS_AGO = [
 
 const createId = (): string => crypto.randomUUID();
 
-const createPhase = (
-    type: PhaseType,
-    durationSec: number,
-    label?: string,
-): Phase => ({
-    kind: 'phase',
-    id: '',
-    type,
-    durationSec,
-    label,
-});
-
-const createGroup = (repeat: number, children: Phase[]): Group => ({
-    kind: 'group',
-    id: '',
-    repeat,
-    children,
-});
-
 const createRoutines = (now: number): Routine[] =>
     [
         {
             name: 'Kicks',
             items: [
                 createGroup(3, [
-                    createPhase('kicks', 40, 'Dollyo chagi'),
+                    createPhase('kicks', 40, { label: 'Dollyo chagi' }),
                     createPhase('rest', 20),
                 ]),
             ],
@@ -49,12 +30,12 @@ const createRoutines = (now: number): Routine[] =>
         {
             name: 'Tuesday juniors',
             items: [
-                createPhase('warmup', 300, 'Joints and light jog'),
+                createPhase('warmup', 300, { label: 'Joints and light jog' }),
                 createGroup(3, [
-                    createPhase('kicks', 60, 'Dollyo chagi'),
+                    createPhase('kicks', 60, { label: 'Dollyo chagi' }),
                     createPhase('rest', 20),
                 ]),
-                createPhase('poomsae', 180, 'Taegeuk Sam Jang'),
+                createPhase('poomsae', 180, { label: 'Taegeuk Sam Jang' }),
                 createPhase('rest', 60),
             ],
         },

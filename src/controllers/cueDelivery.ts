@@ -14,20 +14,20 @@ import { buildCueRequests } from './notificationContent';
 import { createOngoingNotification } from './ongoingNotification';
 import type { RunRecorder } from './runRecorder';
 
-// iOS holds 64 pending notifications, and the ongoing one needs a slot.
+// iOS allows 64 pending notifications, and 1 is reserved for the ongoing one.
 const MAX_SCHEDULED_COUNT = 63;
 // The final tone and the call that follows it end within this time.
 const FINISH_CUE_DURATION_MS = 2500;
 
 export interface CueDelivery {
     playSuppressedCue: (cueId: string) => void;
-    /** Resolves once the cues leave room for `reminderCount` notifications. */
+    /** Resolves once `reminderCount` notifications can be scheduled. */
     reserveCapacity: (reminderCount: number) => Promise<void>;
     /** Resolves once the notifications and storage match the run. */
     waitUntilIdle: () => Promise<unknown>;
 }
 
-/** Feeds one cue schedule to live playback and to scheduled notifications. */
+/** Passes one cue schedule to live playback and to scheduled notifications. */
 export const startCueDelivery = (
     context: AppContext,
     recorder: RunRecorder,

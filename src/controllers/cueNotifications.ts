@@ -4,13 +4,13 @@ import type { Services } from '@src/services/Services';
 import { attemptCall } from './attemptCall';
 import type { CueRequest } from './notificationContent';
 
-/** Live playback takes a cue over this long before it is due. */
+/** A notification is cancelled, and its cue becomes live, this long before it is due. */
 export const HANDOVER_LEAD_MS = 2000;
 
 const MAX_CANCEL_ATTEMPT_COUNT = 3;
 
-/** A notification that the OS holds, or may hold. */
-interface Entry {
+/** A notification that is, or may be, pending in the OS. */
+interface ScheduledEntry {
     request: CueRequest;
     /** Two calls for one id could complete out of order, so none overlap. */
     isBusy: boolean;
@@ -18,10 +18,10 @@ interface Entry {
 }
 
 export interface CueNotifications {
-    /** Sets what the OS should hold. Old and new never exceed `capacity`. */
+    /** Sets the expected notifications; at most `capacity` are ever pending. */
     setRequests: (requests: CueRequest[], capacity: number) => void;
-    /** Starts the calls that bring the OS closer to the requests. */
-    reconcile: () => void;
+    /** Starts the schedule and cancel calls that the requests need now. */
+    reconcileRequests: () => void;
     /** While true for a cue, its notification delivers it; else it is live. */
     hasNotification: (cueId: string) => boolean;
     /** Also removes presented notifications and those of an earlier process. */
@@ -34,20 +34,22 @@ export const createCueNotifications = (
     canPlayLocked: () => boolean,
 ): CueNotifications => {
     const { notifier } = services;
-    const entries = new Map<string, Entry>();
+    const entries = new Map<string, ScheduledEntry>();
     const pendingCalls = new Set<Promise<void>>();
     let requests = new Map<string, CueRequest>();
     let capacity = 0;
     let clearCount = 0;
 
-    const scheduleEntry = async ({ request }: Entry): Promise<void> => {
+    const scheduleEntry = async ({
+        request,
+    }: ScheduledEntry): Promise<void> => {
         const result = await attemptCall(
             services,
             'notifier.schedule',
             async () => {
                 const { ok } = await notifier.schedule(request);
                 if (ok && !entries.has(request.id)) {
-                    // The call outlasted its timeout, and the cue is live by now.
+                    // The call exceeded its timeout, which made the cue live.
                     await notifier.cancel(request.id);
                 }
                 return ok;
@@ -59,29 +61,32 @@ export const createCueNotifications = (
         }
     };
 
-    const cancelEntry = async (entry: Entry): Promise<void> => {
+    const cancelEntry = async (entry: ScheduledEntry): Promise<void> => {
         const { id, trigger } = entry.request;
         entry.cancelAttemptCount += 1;
         const result = await attemptCall(services, 'notifier.cancel', () =>
             notifier.cancel(id),
         );
-        // After `fireAt` the notification may have sounded, so it keeps the cue.
+        // After `fireAt` the notification may have fired, so its entry stays.
         if (result && Date.now() < trigger.fireAt) {
             entries.delete(id);
         }
     };
 
-    const startCall = (entry: Entry, call: typeof cancelEntry): void => {
+    const startCall = (
+        entry: ScheduledEntry,
+        call: typeof cancelEntry,
+    ): void => {
         entry.isBusy = true;
         const pendingCall = call(entry).then(() => {
             entry.isBusy = false;
             pendingCalls.delete(pendingCall);
-            reconcile();
+            reconcileRequests();
         });
         pendingCalls.add(pendingCall);
     };
 
-    const shouldCancel = (entry: Entry, now: number): boolean => {
+    const shouldCancel = (entry: ScheduledEntry, now: number): boolean => {
         const { request, cancelAttemptCount } = entry;
         const leadMs = request.trigger.fireAt - now;
         if (leadMs <= 0 || cancelAttemptCount >= MAX_CANCEL_ATTEMPT_COUNT) {
@@ -91,7 +96,7 @@ export const createCueNotifications = (
         return isOutdated || (leadMs <= HANDOVER_LEAD_MS && canPlayLocked());
     };
 
-    const reconcile = (): void => {
+    const reconcileRequests = (): void => {
         const now = Date.now();
         for (const [id, entry] of entries) {
             if (entry.isBusy) {
@@ -137,9 +142,9 @@ export const createCueNotifications = (
                     reuseRequest(request),
                 ]),
             );
-            reconcile();
+            reconcileRequests();
         },
-        reconcile,
+        reconcileRequests,
         hasNotification: (cueId) => entries.has(cueId),
         clear: async () => {
             // Scheduling waits, or `cancelAll` could remove a new run's cues.
@@ -149,7 +154,7 @@ export const createCueNotifications = (
                 notifier.cancelAll('cue'),
             );
             clearCount -= 1;
-            reconcile();
+            reconcileRequests();
         },
         waitUntilIdle,
     };

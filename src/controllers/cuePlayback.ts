@@ -105,7 +105,7 @@ export const createCuePlayback = (
         // At a transition, `advance` calls `setCues` before it returns.
         stores.run.getState().advance();
         playDueCues();
-        notifications.reconcile();
+        notifications.reconcileRequests();
     };
 
     return {

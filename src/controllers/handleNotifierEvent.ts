@@ -21,7 +21,7 @@ export const handleNotifierEvent = async (
         case 'action': {
             const controls = { pause, resume, next: skip, extend };
             controls[event.action]();
-            // Android keeps the background task alive until this resolves.
+            // Android runs the background task until this resolves.
             await delivery.waitUntilIdle();
         }
     }

@@ -4,7 +4,7 @@ import type {
     OngoingContent,
 } from '@src/services/Notifier';
 
-/** The notifications in the OS. They outlast the process of the app. */
+/** The notifications in the OS. They persist when the process of the app ends. */
 export class FakeNotificationCenter {
     permission: NotificationPermission = 'granted';
     /** What the user answers to the permission prompt. */

@@ -10,7 +10,7 @@ import { FakeNotifier, type NotifierBehavior } from './FakeNotifier';
 import { FakeProcess } from './FakeProcess';
 import { FakeStorage } from './FakeStorage';
 
-/** A device: what outlasts a process, and what its user perceives. */
+/** A device: its persistent state, and a record of its output. */
 export class FakePhone {
     storage = new FakeStorage();
     notifications = new FakeNotificationCenter((request) =>

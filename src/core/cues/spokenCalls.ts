@@ -5,7 +5,7 @@ import type { Settings } from '@src/core/settings/schema';
 
 import type { Utterance } from './cue';
 
-/** What one value of the spoken calls setting says; null is silence. */
+/** The utterances for one value of `spokenCalls`; null speaks nothing. */
 interface CallSet {
     getReady: Utterance | null;
     getStepCall: (

@@ -26,7 +26,7 @@ export const suggestPhase = (
         : REST;
 };
 
-export const createGroup = (id: string, firstPhase: Phase): Group => ({
+export const createDefaultGroup = (id: string, firstPhase: Phase): Group => ({
     kind: 'group',
     id,
     repeat: DEFAULT_REPEAT,

@@ -1,5 +1,5 @@
+import { createGroup, createPhase } from './createItems';
 import { createRoutine } from './createRoutine';
-import type { PhaseType } from './phaseTypes';
 import type { Group, Item, Phase, Routine } from './schema';
 import { STANDARD_KICKS } from './techniques';
 
@@ -8,20 +8,6 @@ export interface Preset extends Routine {
 }
 
 const RELEASED_AT = '2027-01-01T00:00:00.000Z';
-
-// `createPreset` replaces the empty item ids with unique ones.
-const createPhase = (
-    type: PhaseType,
-    durationSec: number,
-    options?: Pick<Phase, 'label' | 'reaction'>,
-): Phase => ({ kind: 'phase', id: '', type, durationSec, ...options });
-
-const createGroup = (repeat: number, children: Phase[]): Group => ({
-    kind: 'group',
-    id: '',
-    repeat,
-    children,
-});
 
 /** Repeats `work` with a rest between the rounds and none after the last. */
 const createRounds = (repeat: number, work: Phase, restSec: number): Group => ({

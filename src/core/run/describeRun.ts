@@ -16,8 +16,9 @@ export const describeRound = (step: PlannedStep): string =>
 export const describeSet = (step: PlannedStep): string =>
     step.setTotal > 0 ? `Set ${step.set}/${step.setTotal}` : '';
 
-export const describeStep = (step: PlannedStep): string =>
-    `${PHASE_NAMES[step.type]} ${formatDuration(step.durationSec)}`;
+export const describeStep = (
+    step: Pick<PlannedStep, 'type' | 'durationSec'>,
+): string => `${PHASE_NAMES[step.type]} ${formatDuration(step.durationSec)}`;
 
 export const describeNextStep = (nextStep: PlannedStep | undefined): string =>
     `Next: ${nextStep ? describeStep(nextStep) : 'Finish'}`;

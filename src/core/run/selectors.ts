@@ -63,7 +63,7 @@ export const getElapsedSec = (run: ActiveRun): number =>
             1000,
     );
 
-/** Returns true if at most a tick, and no transition or control, lies between. */
+/** Returns true if `first` and `second` differ by no transition or control. */
 export const isSameCheckpoint = (
     first: ActiveRun,
     second: ActiveRun,

@@ -1,7 +1,7 @@
 import type { ActiveRun } from './schema';
 import { getCurrentStep, getStepElapsedMs, isGettingReady } from './selectors';
 
-// The building blocks of `advanceRun` and the controls. Each one takes effect
+// The transitions that `advanceRun` and the controls share. Each takes effect
 // at `run.observedAt`.
 
 export const setRemainingMs = (

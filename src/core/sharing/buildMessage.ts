@@ -4,9 +4,8 @@ import {
     describeSkippedRest,
 } from '@src/core/routine/describeItems';
 import { describePhaseOptions } from '@src/core/routine/describePhaseOptions';
-import { PHASE_NAMES } from '@src/core/routine/phaseTypes';
 import type { Item, Phase, RoutineDraft } from '@src/core/routine/schema';
-import { formatDuration } from '@src/core/text/formatDuration';
+import { describeStep } from '@src/core/run/describeRun';
 import { joinDetails } from '@src/core/text/joinDetails';
 
 import { buildLink } from './link';
@@ -16,10 +15,7 @@ import { packRoutine } from './payload';
 const MAX_OUTLINE_LINE_COUNT = 40;
 
 const describePhase = (phase: Phase): string =>
-    joinDetails([
-        `${PHASE_NAMES[phase.type]} ${formatDuration(phase.durationSec)}`,
-        describePhaseOptions(phase),
-    ]);
+    joinDetails([describeStep(phase), describePhaseOptions(phase)]);
 
 const listItemLines = (item: Item): string[] =>
     item.kind === 'phase'

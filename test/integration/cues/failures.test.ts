@@ -217,7 +217,7 @@ test('a cancellation that resolves too late leaves the cue to its notification',
     expectEveryToneOnce(phone, KICKS);
 });
 
-test('a schedule call that outlasts its timeout does not double the cue', async () => {
+test('a schedule call that exceeds its timeout does not double the cue', async () => {
     const phone = createPhone();
     phone.notifierBehavior.getLatencyMs = (method) =>
         method === 'schedule' ? 8000 : 0;

@@ -67,7 +67,7 @@ test('a session is recorded once if the process dies before the snapshot is remo
     expect(phone.storage.values.has('activeRun.v1')).toBe(false);
 });
 
-test('a session that failed to save outlasts the next run and is saved at launch', async () => {
+test('a session that failed to save persists through the next run and is saved at launch', async () => {
     const { phone, controls } = await startTraining(KICKS);
     phone.storage.failingWrites = /sessions/;
     await advanceSeconds(200);

@@ -1,6 +1,6 @@
 import { suggestPhase } from '@src/core/routine/newItems';
 import { addTechnique } from '@src/core/routine/phaseForm';
-import { stepDuration } from '@src/core/routine/stepDuration';
+import { getAdjacentDuration } from '@src/core/routine/getAdjacentDuration';
 
 import { buildGroup, buildPhase } from '../../fixtures/routines';
 
@@ -17,7 +17,7 @@ test.each([
 ] as const)(
     'stepping %i s by %i gives %i s',
     (durationSec, direction, expected) => {
-        expect(stepDuration(durationSec, direction)).toBe(expected);
+        expect(getAdjacentDuration(durationSec, direction)).toBe(expected);
     },
 );
 

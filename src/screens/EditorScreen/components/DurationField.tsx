@@ -8,7 +8,7 @@ import { Pill } from '@src/components/ui/Pill';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { MAX_DURATION_SEC, MIN_DURATION_SEC } from '@src/core/routine/limits';
 import { durationSchema } from '@src/core/routine/schema';
-import { stepDuration } from '@src/core/routine/stepDuration';
+import { getAdjacentDuration } from '@src/core/routine/getAdjacentDuration';
 import { formatDuration } from '@src/core/text/formatDuration';
 import { useTheme } from '@src/theme/theme';
 
@@ -60,7 +60,7 @@ export const DurationField = ({
                     label="Decrease duration"
                     backgroundColor={colors.control}
                     disabled={value <= MIN_DURATION_SEC}
-                    onPress={() => setDuration(stepDuration(value, -1))}
+                    onPress={() => setDuration(getAdjacentDuration(value, -1))}
                 />
                 {renderPart('Minutes', 'min', minutesProps)}
                 <ThemedText aria-hidden variant="largeNumber">
@@ -72,7 +72,7 @@ export const DurationField = ({
                     label="Increase duration"
                     backgroundColor={colors.control}
                     disabled={value >= MAX_DURATION_SEC}
-                    onPress={() => setDuration(stepDuration(value, 1))}
+                    onPress={() => setDuration(getAdjacentDuration(value, 1))}
                 />
             </View>
             <ErrorText

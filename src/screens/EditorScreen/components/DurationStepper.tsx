@@ -5,7 +5,7 @@ import { NumberInput } from '@src/components/ui/NumberInput';
 import { Stepper } from '@src/components/ui/Stepper';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { MAX_DURATION_SEC, MIN_DURATION_SEC } from '@src/core/routine/limits';
-import { stepDuration } from '@src/core/routine/stepDuration';
+import { getAdjacentDuration } from '@src/core/routine/getAdjacentDuration';
 
 import { useDurationInputs } from '../hooks/useDurationInputs';
 import { styles } from './stepperInput.styles';
@@ -31,7 +31,9 @@ export const DurationStepper = ({
             name={label.toLowerCase()}
             canDecrease={value > MIN_DURATION_SEC}
             canIncrease={value < MAX_DURATION_SEC}
-            onStep={(direction) => setDuration(stepDuration(value, direction))}
+            onStep={(direction) =>
+                setDuration(getAdjacentDuration(value, direction))
+            }
         >
             <View style={styles.parts}>
                 <NumberInput

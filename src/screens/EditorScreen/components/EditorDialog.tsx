@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 
-import { createGroup, suggestPhase } from '@src/core/routine/newItems';
+import { createDefaultGroup, suggestPhase } from '@src/core/routine/newItems';
 import { createPartnerDrillGroup } from '@src/core/routine/partnerDrill';
 import type { Item, Phase } from '@src/core/routine/schema';
 import { useServices } from '@src/state/hooks';
@@ -61,7 +61,8 @@ export const EditorDialog = ({
             return renderNewPhaseDialog(
                 'First phase in group',
                 suggestPhase([], true),
-                (phase) => actions.appendItem(createGroup(createId(), phase)),
+                (phase) =>
+                    actions.appendItem(createDefaultGroup(createId(), phase)),
             );
         case 'addToGroup':
             return renderNewPhaseDialog(

@@ -8,7 +8,7 @@ const getIncrementSec = (durationSec: number): number => {
 };
 
 /** Returns the next round duration in `direction`, within the limits. */
-export const stepDuration = (
+export const getAdjacentDuration = (
     durationSec: number,
     direction: -1 | 1,
 ): number => {
