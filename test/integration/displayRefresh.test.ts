@@ -31,3 +31,14 @@ test('the display does not refresh in the background', async () => {
 
     expect([...updateOffsetsMs]).toEqual([]);
 });
+
+test('a suspended run catches up at once on return to the foreground', async () => {
+    const { phone, stores } = await startTraining(KICKS);
+    phone.lock();
+    phone.audio.beginCall();
+    await advanceSeconds(20);
+
+    phone.unlock();
+
+    expect(stores.run.getState().run?.observedAt).toBe(Date.now());
+});
