@@ -64,8 +64,8 @@ export const RunBar = (): ReactNode => {
                             maxFontSizeMultiplier={1.3}
                         >
                             {joinDetails([
-                                run.routineName,
                                 describeRound(getCurrentStep(run)),
+                                run.routineName,
                             ])}
                         </ThemedText>
                     </View>

@@ -28,7 +28,7 @@ const buildSummaryParams = (run: ActiveRun): StackParams['Summary'] => ({
     source: 'run',
 });
 
-/** Opens the app on the Timer or the Summary if a run is there to show. */
+/** Opens the app on the Timer or the Summary if `state` has a run for one. */
 export const buildInitialState = (state: RunState): InitialState => {
     const tabs = { name: 'Tabs' };
     if (isRunInProgress(state.run)) {
@@ -42,7 +42,7 @@ export const buildInitialState = (state: RunState): InitialState => {
     };
 };
 
-/** Opens the Summary when a run ends, and answers presses on notifications. */
+/** Opens the Summary when a run ends, and handles presses on notifications. */
 export const useRunNavigation = (
     navigation: NavigationContainerRef<StackParams>,
 ): void => {

@@ -32,6 +32,8 @@ export const useStartRoutine = (): ((routine: Routine) => void) => {
             };
             const startRoutine = (): void => {
                 const { getReadySec } = stores.settings.getState().settings;
+                // An earlier toast would cover the preview of the next step.
+                stores.feedback.getState().hideToast();
                 stores.run.getState().start(routine, getReadySec);
                 openTimer();
                 void stores.routines.getState().markUsed(routine);

@@ -4,7 +4,7 @@ import { getCurrentStep, isGettingReady } from '@src/core/run/selectors';
 import type { PhaseColors } from './colors';
 import { useTheme } from './theme';
 
-/** Returns the colors of the current phase. Get ready is none, and has no hue. */
+/** Returns the colors of the current phase. They are neutral during Get ready. */
 export const useRunColors = (run: ActiveRun | null): PhaseColors => {
     const { colors } = useTheme();
     return run && !isGettingReady(run)

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
 export const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-    cell: { flex: 1 },
+    row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+    cell: { flexGrow: 1, minWidth: '48%' },
 });

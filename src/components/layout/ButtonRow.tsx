@@ -7,7 +7,7 @@ interface ButtonRowProps {
     children: ReactNode;
 }
 
-/** Gives each child an equal share of the row. */
+/** Lays out two buttons in a row, or in a column if a label does not fit. */
 export const ButtonRow = ({ children }: ButtonRowProps): ReactNode => (
     <View style={styles.row}>
         {Children.map(

@@ -29,6 +29,7 @@ export const Header = ({ title, onBack, children }: HeaderProps): ReactNode => (
                     role="heading"
                     variant="title"
                     numberOfLines={1}
+                    maxFontSizeMultiplier={1.1}
                     adjustsFontSizeToFit
                 >
                     {title}

@@ -24,6 +24,6 @@ export const useStyles = defineStyles(({ colors }) => ({
         borderRadius: DIALOG_RADIUS,
         backgroundColor: colors.card,
     },
-    content: { gap: 12, padding: PADDING, paddingBottom: 4 },
+    content: { gap: 10, padding: PADDING, paddingBottom: 4 },
     footer: { gap: 8, padding: PADDING, paddingTop: 12 },
 }));

@@ -8,6 +8,7 @@ export const styles = StyleSheet.create({
     action: {
         minHeight: TOUCH_TARGET_SIZE,
         justifyContent: 'center',
+        paddingVertical: 10,
         marginTop: -4,
         marginBottom: -10,
     },

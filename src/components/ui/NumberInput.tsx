@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { ThemedTextInput, type ThemedTextInputProps } from './ThemedTextInput';
 
-interface NumberInputProps extends Omit<
+export interface NumberInputProps extends Omit<
     ThemedTextInputProps,
     'value' | 'onChange' | 'onChangeText'
 > {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SHORT_ANIMATION_MS } from '@src/theme/metrics';
+import { SHORT_ANIMATION_MS } from '@src/theme/motion';
 
 import { ThemedText } from './ThemedText';
 import { useStyles } from './ToastView.styles';

@@ -5,7 +5,7 @@ import Animated, {
     withTiming,
 } from 'react-native-reanimated';
 
-import { SHORT_ANIMATION_MS } from '@src/theme/metrics';
+import { SHORT_ANIMATION_MS } from '@src/theme/motion';
 
 import { THUMB_TRAVEL, useStyles } from './Toggle.styles';
 import { Touchable } from './Touchable';

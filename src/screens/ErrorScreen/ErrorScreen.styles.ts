@@ -10,9 +10,12 @@ export const useStyles = defineStyles(({ colors }) => ({
         padding: 28,
     },
     badge: {
-        padding: 22,
+        width: 88,
+        height: 88,
+        alignItems: 'center',
+        justifyContent: 'center',
         borderRadius: PILL_RADIUS,
         backgroundColor: colors.control,
     },
-    text: { textAlign: 'center' },
+    text: { maxWidth: 300, textAlign: 'center' },
 }));

@@ -13,7 +13,7 @@ const TEXTS = {
     launch: {
         title: "Couldn't open your data",
         message:
-            'Your routines and history have not been changed. If trying again does not help, free up some space on this device.',
+            "Your routines and history haven't been changed. If trying again doesn't help, free up some space on this device.",
     },
     render: {
         title: 'Something went wrong',

@@ -1,6 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import type { FlatList } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { contentStyles } from '@src/components/layout/content.styles';
 import { Header } from '@src/components/layout/Header';
@@ -11,6 +12,7 @@ import { useStackNavigation } from '@src/navigation/routes';
 import { useSessionsStore } from '@src/state/hooks';
 import { useCalendar } from '@src/state/useCalendar';
 import { useDeleteSession } from '@src/state/useDeleteSession';
+import { ROW_TRANSITION } from '@src/theme/motion';
 
 import { HistoryOverview } from './components/HistoryOverview';
 import { SessionRow } from './components/SessionRow';
@@ -41,8 +43,9 @@ export const HistoryScreen = (): ReactNode => {
     return (
         <Screen>
             <Header title="History" />
-            <FlatList
+            <Animated.FlatList
                 ref={listRef}
+                itemLayoutAnimation={ROW_TRANSITION}
                 data={sessions}
                 keyExtractor={getSessionKey}
                 windowSize={WINDOW_SIZE}

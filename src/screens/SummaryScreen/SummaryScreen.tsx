@@ -38,6 +38,7 @@ export const SummaryScreen = ({
                 <Header onBack={goBack}>
                     <IconButton
                         icon="trash-outline"
+                        iconSize={24}
                         label="Delete session"
                         onPress={() => deleteSession(session, goBack)}
                     />

@@ -190,3 +190,13 @@ test('a screen reader moves a group with its children', async () => {
 
     expect(listPhaseRows()).toEqual(['Kicks 0:40 · In group', 'Warmup 5:00']);
 });
+
+test('Save shows a toast, which Start hides', async () => {
+    await openInEditor(KICKS);
+
+    await pressButton('Save');
+    expect(screen.getByText('Routine saved')).toBeVisible();
+    await pressButton('Start');
+
+    expect(screen.queryByText('Routine saved')).toBeNull();
+});

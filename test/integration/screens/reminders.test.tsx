@@ -13,6 +13,7 @@ import {
     pressButton,
     typeText,
 } from '../../helpers/app';
+import { pressSystemBackInDialog } from '../../helpers/dialog';
 import type { PhoneOptions } from '../../helpers/runtime';
 
 const EVENING = buildReminder('18:00');
@@ -44,6 +45,18 @@ const listTriggers = (phone: FakePhone) =>
     phone.notifications.listPending('reminder').map(({ trigger }) => trigger);
 
 describe('adding and editing', () => {
+    test('system Back in a changed dialog needs confirmation, and keeps the input', async () => {
+        await openSettings();
+        await pressButton('Add reminder');
+        await typeText('Minutes', '45');
+
+        await pressSystemBackInDialog();
+        await pressButton('Keep editing');
+        await pressButton('Save');
+
+        expect(screen.getByText('6:45 PM')).toBeVisible();
+    });
+
     test('a new reminder schedules one weekly notification per weekday', async () => {
         const phone = await openSettings();
 

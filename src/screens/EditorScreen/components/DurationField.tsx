@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { ErrorText } from '@src/components/ui/ErrorText';
 import { IconButton } from '@src/components/ui/IconButton';
-import { NumberInput } from '@src/components/ui/NumberInput';
 import { Pill } from '@src/components/ui/Pill';
 import { ThemedText } from '@src/components/ui/ThemedText';
+import { TimeUnitInput } from '@src/components/ui/TimeUnitInput';
 import { MAX_DURATION_SEC, MIN_DURATION_SEC } from '@src/core/routine/limits';
 import { durationSchema } from '@src/core/routine/schema';
 import { getAdjacentDuration } from '@src/core/routine/getAdjacentDuration';
@@ -13,7 +13,7 @@ import { formatDuration } from '@src/core/text/formatDuration';
 import { useTheme } from '@src/theme/theme';
 
 import { useDurationInputs } from '../hooks/useDurationInputs';
-import { useStyles } from './DurationField.styles';
+import { styles } from './DurationField.styles';
 
 const COMMON_DURATIONS_SEC = [15, 30, 60, 120, 300];
 
@@ -26,31 +26,15 @@ export const DurationField = ({
     value,
     onChange,
 }: DurationFieldProps): ReactNode => {
-    const styles = useStyles();
     const { colors } = useTheme();
     const { minutesProps, secondsProps, setDuration } = useDurationInputs(
         value,
         onChange,
     );
 
-    const renderPart = (
-        label: string,
-        unit: string,
-        inputProps: typeof minutesProps,
-    ): ReactNode => (
-        <View style={styles.box}>
-            <NumberInput
-                label={label}
-                variant="largeNumber"
-                maxFontSizeMultiplier={1}
-                style={styles.input}
-                {...inputProps}
-            />
-            <ThemedText aria-hidden variant="caption" tone="secondaryText">
-                {unit}
-            </ThemedText>
-        </View>
-    );
+    const errorMessage =
+        durationSchema.safeParse(value).error?.issues[0]?.message;
+    const isInvalid = errorMessage !== undefined;
 
     return (
         <>
@@ -62,11 +46,21 @@ export const DurationField = ({
                     disabled={value <= MIN_DURATION_SEC}
                     onPress={() => setDuration(getAdjacentDuration(value, -1))}
                 />
-                {renderPart('Minutes', 'min', minutesProps)}
+                <TimeUnitInput
+                    label="Minutes"
+                    unit="min"
+                    isInvalid={isInvalid}
+                    {...minutesProps}
+                />
                 <ThemedText aria-hidden variant="largeNumber">
                     :
                 </ThemedText>
-                {renderPart('Seconds', 'sec', secondsProps)}
+                <TimeUnitInput
+                    label="Seconds"
+                    unit="sec"
+                    isInvalid={isInvalid}
+                    {...secondsProps}
+                />
                 <IconButton
                     icon="add"
                     label="Increase duration"
@@ -75,11 +69,7 @@ export const DurationField = ({
                     onPress={() => setDuration(getAdjacentDuration(value, 1))}
                 />
             </View>
-            <ErrorText
-                message={
-                    durationSchema.safeParse(value).error?.issues[0]?.message
-                }
-            />
+            <ErrorText message={errorMessage} />
             <View
                 role="radiogroup"
                 aria-label="Common durations"

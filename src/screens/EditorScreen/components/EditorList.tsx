@@ -12,6 +12,7 @@ import DraggableFlatList, {
 } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
 
+import { FadeInRow } from '@src/components/layout/FadeInRow';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { listEditorRows, type EditorRow } from '@src/core/routine/editorRows';
 import { moveEditorRow } from '@src/core/routine/moveEditorRow';
@@ -53,6 +54,9 @@ export const EditorList = ({
     ...scrollProps
 }: EditorListProps): ReactNode => {
     const rows = useMemo(() => listEditorRows(items), [items]);
+    const [initialIds] = useState(
+        () => new Set(rows.map(({ item }) => item.id)),
+    );
     const [draggedId, setDraggedId] = useState<string>();
     // A cell keeps its drag offset until its layout changes. After a drop that
     // moves nothing, new keys remount the cells to clear it.
@@ -104,7 +108,11 @@ export const EditorList = ({
             keyExtractor={({ kind, item }) =>
                 `${kind}:${item.id}:${keyVersion}`
             }
-            renderItem={renderRow}
+            renderItem={(params) => (
+                <FadeInRow isNew={!initialIds.has(params.item.item.id)}>
+                    {renderRow(params)}
+                </FadeInRow>
+            )}
             ListHeaderComponent={header}
             ListEmptyComponent={EmptyGuide}
             ListFooterComponent={

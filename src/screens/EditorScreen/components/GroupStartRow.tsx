@@ -59,7 +59,7 @@ export const GroupStartRow = ({
                     >
                         <Icon name="repeat" size={20} />
                         <ThemedText variant="label">
-                            {isDragged ? phaseCount : 'Repeat'}
+                            {isDragged ? 'Group' : 'Repeat'}
                         </ThemedText>
                     </View>
                     <RepeatStepper

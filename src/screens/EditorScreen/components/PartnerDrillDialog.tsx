@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { FormDialog } from '@src/components/modals/FormDialog';
 import { ErrorText } from '@src/components/ui/ErrorText';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import {
@@ -16,7 +17,6 @@ import { PHASE_NAMES } from '@src/core/routine/phaseTypes';
 import { useTheme } from '@src/theme/theme';
 
 import { DurationStepper } from './DurationStepper';
-import { FormDialog } from './FormDialog';
 import { styles } from './PartnerDrillDialog.styles';
 import { RepeatStepper } from './RepeatStepper';
 import { TotalTime } from './TotalTime';
@@ -47,7 +47,7 @@ export const PartnerDrillDialog = ({
         const isRepeat = name === 'repeat';
         const label = isRepeat ? 'Rounds' : PHASE_NAMES[name];
         const color = isRepeat ? colors.text : colors.phases[name].accent;
-        const FieldStepper = isRepeat ? RepeatStepper : DurationStepper;
+
         return (
             <Controller
                 key={name}
@@ -59,11 +59,20 @@ export const PartnerDrillDialog = ({
                             <ThemedText variant="strong" style={{ color }}>
                                 {label}
                             </ThemedText>
-                            <FieldStepper
-                                label={label}
-                                value={field.value}
-                                onChange={field.onChange}
-                            />
+                            {isRepeat ? (
+                                <RepeatStepper
+                                    isWide
+                                    label={label}
+                                    value={field.value}
+                                    onChange={field.onChange}
+                                />
+                            ) : (
+                                <DurationStepper
+                                    label={label}
+                                    value={field.value}
+                                    onChange={field.onChange}
+                                />
+                            )}
                         </View>
                         <ErrorText message={fieldState.error?.message} />
                     </View>

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { FormDialog } from '@src/components/modals/FormDialog';
 import { Icon } from '@src/components/ui/Icon';
 import { TextField } from '@src/components/ui/TextField';
 import { ThemedText } from '@src/components/ui/ThemedText';
@@ -16,7 +17,6 @@ import type { Phase } from '@src/core/routine/schema';
 
 import { styles } from './dialog.styles';
 import { DurationField } from './DurationField';
-import { FormDialog } from './FormDialog';
 import { ItemButtons } from './ItemButtons';
 import { PhaseOptions } from './PhaseOptions';
 import { PhaseTypeField } from './PhaseTypeField';
@@ -96,6 +96,7 @@ export const PhaseDialog = ({
                         ref={field.ref}
                         isOnCard
                         label="Label (optional)"
+                        placeholder="e.g. Dollyo chagi"
                         returnKeyType="done"
                         value={field.value}
                         onChangeText={field.onChange}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Pill } from '@src/components/ui/Pill';
+import { PARTNER_DRILL_TYPES } from '@src/core/routine/partnerDrill';
 import {
     PHASE_NAMES,
     PHASE_TYPES,
@@ -10,6 +11,9 @@ import {
 import { useTheme } from '@src/theme/theme';
 
 import { styles } from './dialog.styles';
+
+// The other four types take two rows of two.
+const LAST_ROW_TYPES: readonly PhaseType[] = PARTNER_DRILL_TYPES;
 
 interface PhaseTypeFieldProps {
     value: PhaseType;
@@ -30,6 +34,11 @@ export const PhaseTypeField = ({
                     phaseColors={colors.phases[type]}
                     isSelected={type === value}
                     onPress={() => onChange(type)}
+                    style={
+                        LAST_ROW_TYPES.includes(type)
+                            ? styles.narrowPill
+                            : styles.widePill
+                    }
                 />
             ))}
         </View>

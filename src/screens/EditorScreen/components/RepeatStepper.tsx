@@ -11,6 +11,8 @@ interface RepeatStepperProps {
     /** The accessibility label of the field. */
     label: string;
     value: number;
+    /** Takes the width of a `DurationStepper`, to align with one. */
+    isWide?: boolean;
     onChange: (value: number) => void;
     onFocus?: () => void;
     onBlur?: () => void;
@@ -19,6 +21,7 @@ interface RepeatStepperProps {
 export const RepeatStepper = ({
     label,
     value,
+    isWide = false,
     onChange,
     ...focusProps
 }: RepeatStepperProps): ReactNode => (
@@ -38,7 +41,7 @@ export const RepeatStepper = ({
             text={`${value}×`}
             onChange={onChange}
             {...focusProps}
-            style={[styles.input, styles.repeat]}
+            style={[styles.input, isWide ? styles.wide : styles.repeat]}
         />
     </Stepper>
 );

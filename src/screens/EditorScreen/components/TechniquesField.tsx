@@ -78,6 +78,7 @@ export const TechniquesField = ({
                         ref={inputRef}
                         isOnCard
                         label="Your own technique"
+                        placeholder="e.g. Cut kick"
                         returnKeyType="done"
                         value={typedText}
                         onChangeText={setTypedText}
@@ -90,6 +91,7 @@ export const TechniquesField = ({
                     aria-label="Add technique"
                     disabled={!canAdd}
                     onPress={addTypedName}
+                    style={styles.addButton}
                 />
             </View>
         </>

@@ -8,7 +8,7 @@ import { useStores } from '@src/state/hooks';
 
 /**
  * Returns the function that saves a draft and then closes the Editor. Until it
- * succeeds, every other way to leave asks first if `isDirty`.
+ * succeeds, any other navigation needs confirmation if `isDirty`.
  */
 export const useSaveAndLeave = (
     routineId: string | undefined,
@@ -38,9 +38,11 @@ export const useSaveAndLeave = (
 
     useEffect(() => {
         if (isSaved) {
+            // The row of a new routine can be outside the viewport of the list.
+            stores.feedback.getState().showToast({ message: 'Routine saved' });
             navigation.goBack();
         }
-    }, [isSaved, navigation]);
+    }, [isSaved, navigation, stores]);
 
     return async (draft) => {
         if (isLockedRef.current) {

@@ -5,5 +5,4 @@ import { CARD_GAP } from '@src/theme/metrics';
 export const styles = StyleSheet.create({
     overview: { gap: CARD_GAP },
     spinner: { paddingVertical: 64 },
-    action: { paddingHorizontal: 20 },
 });

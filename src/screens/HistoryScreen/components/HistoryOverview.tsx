@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { Banner } from '@src/components/ui/Banner';
-import { Button } from '@src/components/ui/Button';
 import { EmptyState } from '@src/components/ui/EmptyState';
 import { useStackNavigation } from '@src/navigation/routes';
 import { useSessionsStore } from '@src/state/hooks';
@@ -60,17 +59,14 @@ export const HistoryOverview = ({
                 <WeekCard sessions={sessions} calendar={calendar} />
             )}
             {!hasSessions && status === 'ready' && (
-                <EmptyState message="No sessions yet.">
-                    <Button
-                        isCompact
-                        variant="primary"
-                        label="Choose a routine"
-                        onPress={() =>
-                            navigation.navigate('Tabs', { screen: 'Routines' })
-                        }
-                        style={styles.action}
-                    />
-                </EmptyState>
+                <EmptyState
+                    message="No sessions yet."
+                    action={{
+                        label: 'Choose a routine',
+                        onPress: () =>
+                            navigation.navigate('Tabs', { screen: 'Routines' }),
+                    }}
+                />
             )}
         </View>
     );

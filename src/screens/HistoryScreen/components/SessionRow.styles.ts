@@ -4,7 +4,7 @@ import { CARD_GAP } from '@src/theme/metrics';
 
 export const styles = StyleSheet.create({
     cell: { gap: CARD_GAP },
-    card: { gap: 8, paddingTop: 12 },
+    card: { gap: 8, paddingTop: 8 },
     line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-    texts: { flex: 1 },
+    name: { flex: 1 },
 });

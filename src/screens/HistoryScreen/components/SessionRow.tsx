@@ -59,19 +59,21 @@ export const SessionRow = memo(
                     onLongPress={() => onDelete(session)}
                 >
                     <Card style={styles.card}>
-                        <View style={styles.line}>
-                            <View style={styles.texts}>
-                                <ThemedText variant="strong">
+                        <View>
+                            <View style={styles.line}>
+                                <ThemedText
+                                    variant="strong"
+                                    style={styles.name}
+                                >
                                     {session.routineName}
                                 </ThemedText>
-                                <ThemedText
-                                    variant="caption"
-                                    tone="secondaryText"
-                                >
-                                    {joinDetails([start, outcome])}
+                                <ThemedText variant="number">
+                                    {total}
                                 </ThemedText>
                             </View>
-                            <ThemedText variant="number">{total}</ThemedText>
+                            <ThemedText variant="caption" tone="secondaryText">
+                                {joinDetails([start, outcome])}
+                            </ThemedText>
                         </View>
                         <Timeline
                             steps={listTimeByType(session.secondsByType)}

@@ -1,12 +1,16 @@
 import { StyleSheet } from 'react-native';
 
+import { TEXT_STYLES } from '@src/theme/typography';
+
 export const styles = StyleSheet.create({
     input: {
         // Fixed, so that the error below a long paste stays above the keyboard.
-        height: 100,
-        // Scrolled lines would otherwise run over the label.
+        height: 4 * TEXT_STYLES.body.lineHeight,
+        // Scrolled lines would otherwise run over the label and the border.
         marginTop: 2,
+        marginBottom: 10,
         paddingTop: 0,
+        paddingBottom: 0,
         textAlignVertical: 'top',
     },
 });

@@ -3,8 +3,9 @@ import { ScrollView } from 'react-native';
 
 import { contentStyles } from '@src/components/layout/content.styles';
 import { Button } from '@src/components/ui/Button';
+import { LabeledRow } from '@src/components/ui/LabeledRow';
+import { RowCard } from '@src/components/ui/RowCard';
 import { TextField } from '@src/components/ui/TextField';
-import { ThemedText } from '@src/components/ui/ThemedText';
 
 import { styles } from './MessageForm.styles';
 
@@ -36,10 +37,23 @@ export const MessageForm = ({
             style={styles.input}
         />
         {text === '' ? (
-            <ThemedText tone="secondaryText">
-                Did someone send you a Sijak routine? Copy their whole message
-                and paste it above. You can look it over before you save it.
-            </ThemedText>
+            <RowCard>
+                <LabeledRow
+                    icon="copy-outline"
+                    label="Copy the message"
+                    hint="From whoever shared a routine"
+                />
+                <LabeledRow
+                    icon="download-outline"
+                    label="Paste it above"
+                    hint="All of it, or only its link"
+                />
+                <LabeledRow
+                    icon="checkmark"
+                    label="Look it over"
+                    hint="Nothing is added until you save"
+                />
+            </RowCard>
         ) : (
             <Button isCompact label="Clear" onPress={() => onChangeText('')} />
         )}

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { contentStyles } from '@src/components/layout/content.styles';
-import { Button } from '@src/components/ui/Button';
+import { FadeInRow } from '@src/components/layout/FadeInRow';
 import { EmptyState } from '@src/components/ui/EmptyState';
 import { SectionTitle } from '@src/components/ui/SectionTitle';
 import { useStackNavigation } from '@src/navigation/routes';
@@ -13,7 +14,8 @@ import { RoutineRow } from './RoutineRow';
 
 // Fills a tablet, and covers every entry of a fresh install.
 const INITIAL_ENTRY_COUNT = 20;
-const WINDOW_SCREEN_COUNT = 7;
+/** The height of the mounted rows, in viewports. */
+const WINDOW_SIZE = 7;
 // A row added to Favorites or Recent must not move the rows in view.
 const SCROLL_ANCHOR = { minIndexForVisible: 0 };
 
@@ -29,6 +31,11 @@ export const RoutineList = ({
 }: RoutineListProps): ReactNode => {
     const navigation = useStackNavigation();
     const actions = useRoutineActions();
+    const [initialKeys] = useState(
+        () => new Set(entries.map(({ key }) => key)),
+    );
+    const listRef = useRef<FlatList<ListEntry>>(null);
+    useScrollToTop(listRef);
 
     const renderEntry = (entry: ListEntry): ReactNode => {
         switch (entry.kind) {
@@ -38,27 +45,32 @@ export const RoutineList = ({
                 return <RoutineRow routine={entry.routine} actions={actions} />;
             case 'emptyState':
                 return (
-                    <EmptyState message="No routines yet — start from a preset or create one.">
-                        <Button
-                            isCompact
-                            variant="primary"
-                            icon="add"
-                            label="Create routine"
-                            onPress={() => navigation.navigate('Editor')}
-                        />
-                    </EmptyState>
+                    <EmptyState
+                        message="No routines yet — start from a preset or create one."
+                        action={{
+                            label: 'Create routine',
+                            icon: 'add',
+                            onPress: () => navigation.navigate('Editor'),
+                        }}
+                    />
                 );
         }
     };
 
     return (
         <FlatList
+            ref={listRef}
             data={entries}
             renderItem={({ item }) => (
-                <View style={contentStyles.listItem}>{renderEntry(item)}</View>
+                <FadeInRow
+                    isNew={!initialKeys.has(item.key)}
+                    style={contentStyles.listItem}
+                >
+                    {renderEntry(item)}
+                </FadeInRow>
             )}
             initialNumToRender={INITIAL_ENTRY_COUNT}
-            windowSize={WINDOW_SCREEN_COUNT}
+            windowSize={WINDOW_SIZE}
             maintainVisibleContentPosition={
                 query === '' ? SCROLL_ANCHOR : undefined
             }

@@ -10,46 +10,16 @@ import { describeSize } from '@src/core/routine/describeItems';
 import { expandRoutine } from '@src/core/routine/expandRoutine';
 import type { Routine } from '@src/core/routine/schema';
 import type { RoutineActions } from '@src/navigation/useRoutineActions';
-import type { PromptAction } from '@src/state/feedbackStore';
 import { useStores } from '@src/state/hooks';
 import { useTheme } from '@src/theme/theme';
 
+import { buildMenuPrompt, listMenuActions } from '../routineMenu';
 import { useStyles } from './RoutineRow.styles';
-
-const CANCEL_ACTION: PromptAction = { label: 'Cancel', variant: 'secondary' };
 
 interface RoutineRowProps {
     routine: Routine;
     actions: RoutineActions;
 }
-
-/** The entries of the long-press menu, and the screen reader's actions. */
-const listMenuActions = (
-    routine: Routine,
-    actions: RoutineActions,
-): PromptAction[] => {
-    const duplicateAction: PromptAction = {
-        label: 'Duplicate',
-        variant: 'secondary',
-        onPress: () => actions.duplicate(routine),
-    };
-    if (routine.isPreset) {
-        return [duplicateAction];
-    }
-    return [
-        duplicateAction,
-        {
-            label: 'Edit',
-            variant: 'secondary',
-            onPress: () => actions.edit(routine),
-        },
-        {
-            label: 'Delete',
-            variant: 'danger',
-            onPress: () => actions.delete(routine),
-        },
-    ];
-};
 
 export const RoutineRow = memo(
     ({ routine, actions }: RoutineRowProps): ReactNode => {
@@ -60,16 +30,9 @@ export const RoutineRow = memo(
         const menuActions = listMenuActions(routine, actions);
 
         const showMenu = (): void =>
-            feedback.getState().showPrompt({
-                title: routine.name,
-                message: routine.isPreset
-                    ? 'Presets are read-only. Duplicate this one to make it your own.'
-                    : size,
-                // Cancel is first in a row of two buttons, and last in a column.
-                actions: routine.isPreset
-                    ? [CANCEL_ACTION, ...menuActions]
-                    : [...menuActions, CANCEL_ACTION],
-            });
+            feedback
+                .getState()
+                .showPrompt(buildMenuPrompt(routine, menuActions));
 
         return (
             <View>

@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '@src/components/ui/Card';
-import { Icon, type IconName } from '@src/components/ui/Icon';
+import { LabeledRow } from '@src/components/ui/LabeledRow';
 import { PillGroup } from '@src/components/ui/PillGroup';
-import { ThemedText } from '@src/components/ui/ThemedText';
+import { RowCard } from '@src/components/ui/RowCard';
 import { CALL_SETS } from '@src/core/cues/spokenCalls';
 import type { Settings } from '@src/core/settings/schema';
 import { useServices } from '@src/state/hooks';
 
 import { useSetting } from '../hooks/useSetting';
-import { useStyles } from './settingsCard.styles';
+import { styles } from './CountdownAndVoiceSettings.styles';
 
 const GET_READY_OPTIONS = [
     { value: 0, label: 'Off' },
@@ -30,38 +29,7 @@ const SPOKEN_CALL_HINTS: Record<Settings['spokenCalls'], string> = {
     dojang: 'Says commands in Korean',
 };
 
-interface ChoiceSectionProps {
-    icon: IconName;
-    title: string;
-    hint: string;
-    children: ReactNode;
-}
-
-const ChoiceSection = ({
-    icon,
-    title,
-    hint,
-    children,
-}: ChoiceSectionProps): ReactNode => {
-    const styles = useStyles();
-    return (
-        <View style={styles.choice}>
-            <View style={styles.titleRow}>
-                <Icon name={icon} size={20} />
-                <View style={styles.texts}>
-                    <ThemedText>{title}</ThemedText>
-                    <ThemedText variant="caption" tone="secondaryText">
-                        {hint}
-                    </ThemedText>
-                </View>
-            </View>
-            {children}
-        </View>
-    );
-};
-
 export const CountdownAndVoiceSettings = (): ReactNode => {
-    const styles = useStyles();
     const { speech, logError } = useServices();
     const [getReadySec, saveGetReadySec] = useSetting('getReadySec');
     const [spokenCalls, saveSpokenCalls] = useSetting('spokenCalls');
@@ -78,36 +46,37 @@ export const CountdownAndVoiceSettings = (): ReactNode => {
     };
 
     return (
-        <Card style={styles.card}>
-            <ChoiceSection
-                icon="hourglass-outline"
-                title="Get ready"
-                hint="Counts down to the first phase"
-            >
+        <RowCard>
+            <View style={styles.choice}>
+                <LabeledRow
+                    icon="hourglass-outline"
+                    label="Get ready"
+                    hint="Counts down to the first phase"
+                />
                 <PillGroup
                     label="Get ready"
                     options={GET_READY_OPTIONS}
                     value={getReadySec}
                     onChange={saveGetReadySec}
                 />
-            </ChoiceSection>
-            <View style={styles.divider} />
-            <ChoiceSection
-                icon="megaphone-outline"
-                title="Spoken calls"
-                hint={
-                    sound
-                        ? SPOKEN_CALL_HINTS[spokenCalls]
-                        : 'Muted while Sounds is off'
-                }
-            >
+            </View>
+            <View style={styles.choice}>
+                <LabeledRow
+                    icon="megaphone-outline"
+                    label="Spoken calls"
+                    hint={
+                        sound
+                            ? SPOKEN_CALL_HINTS[spokenCalls]
+                            : 'Muted while Sounds is off'
+                    }
+                />
                 <PillGroup
                     label="Spoken calls"
                     options={SPOKEN_CALL_OPTIONS}
                     value={spokenCalls}
                     onChange={chooseSpokenCalls}
                 />
-            </ChoiceSection>
-        </Card>
+            </View>
+        </RowCard>
     );
 };

@@ -3,10 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { ButtonRow } from '@src/components/layout/ButtonRow';
-import { Dialog } from '@src/components/modals/Dialog';
+import { FormDialog } from '@src/components/modals/FormDialog';
 import { Button } from '@src/components/ui/Button';
-import { ErrorText } from '@src/components/ui/ErrorText';
 import {
     applyFormValues,
     createReminderFormSchema,
@@ -37,7 +35,7 @@ export const ReminderDialog = ({
     );
     const { saveReminder, deleteReminder } = useReminderActions();
     const [failureMessage, setFailureMessage] = useState<string>();
-    const { control, handleSubmit } = useForm({
+    const { control, formState, handleSubmit } = useForm({
         defaultValues: getFormValues(reminder, uses24HourClock),
         resolver: standardSchemaResolver(
             createReminderFormSchema(uses24HourClock),
@@ -63,22 +61,13 @@ export const ReminderDialog = ({
     };
 
     return (
-        <Dialog
+        <FormDialog
             title={isNew ? 'New reminder' : 'Edit reminder'}
+            isDirty={formState.isDirty}
+            submitLabel="Save"
+            errorMessage={failureMessage}
+            onSubmit={submitForm}
             onClose={onClose}
-            footer={
-                <>
-                    <ErrorText message={failureMessage} />
-                    <ButtonRow>
-                        <Button label="Cancel" onPress={onClose} />
-                        <Button
-                            variant="primary"
-                            label="Save"
-                            onPress={submitForm}
-                        />
-                    </ButtonRow>
-                </>
-            }
         >
             <TimeField control={control} />
             <WeekdayField control={control} firstWeekday={firstWeekday} />
@@ -92,6 +81,6 @@ export const ReminderDialog = ({
                     }
                 />
             )}
-        </Dialog>
+        </FormDialog>
     );
 };

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import Animated from 'react-native-reanimated';
 
 import { Button } from '@src/components/ui/Button';
 import { ThemedText } from '@src/components/ui/ThemedText';
@@ -6,6 +7,7 @@ import { createReminderDraft } from '@src/core/reminder/reminderForm';
 import type { ReminderDraft } from '@src/core/reminder/schema';
 import { useRemindersStore, useServices } from '@src/state/hooks';
 import { useCalendar } from '@src/state/useCalendar';
+import { ROW_ENTERING, ROW_TRANSITION } from '@src/theme/motion';
 
 import { useReminderActions } from '../hooks/useReminderActions';
 import { ReminderDialog } from './ReminderDialog';
@@ -55,20 +57,25 @@ export const ReminderList = (): ReactNode => {
             {[...reminders]
                 .sort((first, second) => first.time.localeCompare(second.time))
                 .map((reminder) => (
-                    <ReminderRow
+                    <Animated.View
                         key={reminder.id}
-                        reminder={reminder}
-                        calendar={calendar}
-                        errorMessage={
-                            limitError?.reminderId === reminder.id
-                                ? limitError.message
-                                : undefined
-                        }
-                        onEdit={() => openDialog(reminder, false)}
-                        onToggle={(enabled) =>
-                            void toggleReminder(reminder, enabled)
-                        }
-                    />
+                        entering={ROW_ENTERING}
+                        layout={ROW_TRANSITION}
+                    >
+                        <ReminderRow
+                            reminder={reminder}
+                            calendar={calendar}
+                            errorMessage={
+                                limitError?.reminderId === reminder.id
+                                    ? limitError.message
+                                    : undefined
+                            }
+                            onEdit={() => openDialog(reminder, false)}
+                            onToggle={(enabled) =>
+                                void toggleReminder(reminder, enabled)
+                            }
+                        />
+                    </Animated.View>
                 ))}
             <Button
                 isCompact

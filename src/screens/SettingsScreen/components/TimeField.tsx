@@ -1,68 +1,22 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { ErrorText } from '@src/components/ui/ErrorText';
-import { NumberInput } from '@src/components/ui/NumberInput';
 import { Pill } from '@src/components/ui/Pill';
 import { ThemedText } from '@src/components/ui/ThemedText';
+import { TimeUnitInput } from '@src/components/ui/TimeUnitInput';
 import type { ReminderFormValues } from '@src/core/reminder/reminderForm';
 
-import { useStyles } from './TimeField.styles';
+import { styles } from './TimeField.styles';
 
 const PERIODS = ['AM', 'PM'] as const;
-
-interface TimeUnitInputProps {
-    label: string;
-    value: number;
-    minDigitCount: number;
-    isInvalid: boolean;
-    onChange: (value: number) => void;
-}
-
-const TimeUnitInput = ({
-    label,
-    value,
-    minDigitCount,
-    isInvalid,
-    onChange,
-}: TimeUnitInputProps): ReactNode => {
-    const styles = useStyles();
-    const [isFocused, setIsFocused] = useState(false);
-    return (
-        <View style={styles.unit}>
-            <NumberInput
-                label={label}
-                variant="largeNumber"
-                maxLength={2}
-                text={String(value).padStart(minDigitCount, '0')}
-                onChange={onChange}
-                onFocus={() => setIsFocused(true)}
-                onBlur={() => setIsFocused(false)}
-                style={[
-                    styles.input,
-                    isFocused && styles.focused,
-                    isInvalid && styles.invalid,
-                ]}
-            />
-            <ThemedText
-                aria-hidden
-                variant="caption"
-                tone="secondaryText"
-                maxFontSizeMultiplier={1.3}
-            >
-                {label}
-            </ThemedText>
-        </View>
-    );
-};
 
 interface TimeFieldProps {
     control: Control<ReminderFormValues>;
 }
 
 export const TimeField = ({ control }: TimeFieldProps): ReactNode => {
-    const styles = useStyles();
     const hour = useController({ control, name: 'hour' });
     const minute = useController({ control, name: 'minute' });
     const { field: period } = useController({ control, name: 'period' });
@@ -72,23 +26,23 @@ export const TimeField = ({ control }: TimeFieldProps): ReactNode => {
             <View style={styles.row}>
                 <TimeUnitInput
                     label="Hour"
-                    value={hour.field.value}
-                    minDigitCount={hasPeriod ? 1 : 2}
+                    unit="hour"
+                    maxLength={2}
+                    text={String(hour.field.value).padStart(
+                        hasPeriod ? 1 : 2,
+                        '0',
+                    )}
                     isInvalid={hour.fieldState.invalid}
                     onChange={hour.field.onChange}
                 />
-                <ThemedText
-                    aria-hidden
-                    variant="largeNumber"
-                    allowFontScaling={false}
-                    style={styles.colon}
-                >
+                <ThemedText aria-hidden variant="largeNumber">
                     :
                 </ThemedText>
                 <TimeUnitInput
                     label="Minutes"
-                    value={minute.field.value}
-                    minDigitCount={2}
+                    unit="min"
+                    maxLength={2}
+                    text={String(minute.field.value).padStart(2, '0')}
                     isInvalid={minute.fieldState.invalid}
                     onChange={minute.field.onChange}
                 />

@@ -7,27 +7,19 @@ import { styles } from './ClassControls.styles';
 import { ControlButton } from './ControlButton';
 import type { LayoutProps } from './RingLayout';
 
-const COLUMN_ORDER = [
-    'previous',
-    'pause',
-    'next',
-    'stop',
-    'lock',
-    'extend',
-    'display',
+// A line breaks only between two groups.
+const COLUMN_GROUPS = [
+    ['previous', 'pause', 'next'],
+    ['stop', 'lock', 'extend'],
+    ['display'],
 ] as const;
-const ROW_ORDER = [
-    'stop',
-    'previous',
-    'pause',
-    'next',
-    'extend',
-    'display',
-    'lock',
+const ROW_GROUPS = [
+    ['stop', 'previous', 'pause', 'next', 'extend'],
+    ['display', 'lock'],
 ] as const;
 
 interface ClassControlsProps extends LayoutProps {
-    /** Three buttons a row beside the digits, in place of one row below them. */
+    /** Three buttons a row beside the digits, instead of one row below them. */
     isColumn: boolean;
 }
 
@@ -37,13 +29,17 @@ export const ClassControls = ({
     isColumn,
 }: ClassControlsProps): ReactNode => (
     <View style={[styles.controls, isColumn && styles.column]}>
-        {(isColumn ? COLUMN_ORDER : ROW_ORDER).map((name) => (
-            <ControlButton
-                key={name}
-                run={run}
-                button={buttons[name]}
-                size={CONTROL_SIZE}
-            />
+        {(isColumn ? COLUMN_GROUPS : ROW_GROUPS).map((names) => (
+            <View key={names[0]} style={styles.group}>
+                {names.map((name) => (
+                    <ControlButton
+                        key={name}
+                        run={run}
+                        button={buttons[name]}
+                        size={CONTROL_SIZE}
+                    />
+                ))}
+            </View>
         ))}
     </View>
 );

@@ -1,13 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { DIALOG_RADIUS } from '@src/theme/metrics';
-
 export const styles = StyleSheet.create({
-    badge: {
-        maxWidth: '100%',
-        paddingHorizontal: 14,
-        paddingVertical: 3,
-        borderRadius: DIALOG_RADIUS,
-    },
+    badge: { maxWidth: '100%', paddingVertical: 3 },
     text: { maxWidth: '100%' },
 });

@@ -29,10 +29,20 @@ export const PhaseDetail = ({
     const { colors } = useTheme();
     const { accent } = useRunColors(run);
     const callout = useCallout(run);
+    const badgeSize = {
+        paddingHorizontal: fontSize / 2,
+        borderRadius: fontSize,
+    };
 
     if (run.state === 'paused') {
         return (
-            <View style={[styles.badge, { backgroundColor: colors.text }]}>
+            <View
+                style={[
+                    styles.badge,
+                    badgeSize,
+                    { backgroundColor: colors.text },
+                ]}
+            >
                 <SizedText
                     variant="section"
                     tone="inverseText"
@@ -50,7 +60,7 @@ export const PhaseDetail = ({
         return (
             <View
                 aria-live="assertive"
-                style={[styles.badge, { backgroundColor: accent }]}
+                style={[styles.badge, badgeSize, { backgroundColor: accent }]}
             >
                 <SizedText
                     tone="inverseText"

@@ -16,7 +16,7 @@ interface RingProps {
     size: number;
 }
 
-/** A leaf, because an animated `Circle` redraws on every frame. */
+/** A leaf component, because an animated `Circle` redraws on every frame. */
 export const Ring = ({ run, size }: RingProps): ReactNode => {
     const styles = useStyles();
     const { accent } = useRunColors(run);

@@ -1,25 +1,32 @@
 import { useState, type ReactNode } from 'react';
 
 import { ButtonRow } from '@src/components/layout/ButtonRow';
-import { Dialog } from '@src/components/modals/Dialog';
 import { Button } from '@src/components/ui/Button';
+import { ErrorText } from '@src/components/ui/ErrorText';
 import { ThemedText } from '@src/components/ui/ThemedText';
+
+import { Dialog } from './Dialog';
 
 interface FormDialogProps {
     title: string;
     isDirty: boolean;
+    submitLabel?: string;
+    /** Shown above the buttons, where it cannot scroll out of view. */
+    errorMessage?: string;
     onSubmit: () => void;
     onClose: () => void;
     children: ReactNode;
 }
 
 /**
- * System Back asks before it discards changes. The question replaces the
+ * System Back needs confirmation if `isDirty`. The confirmation replaces the
  * footer, because iOS cannot present a prompt over a dialog.
  */
 export const FormDialog = ({
     title,
     isDirty,
+    submitLabel = 'Done',
+    errorMessage,
     onSubmit,
     onClose,
     children,
@@ -39,10 +46,17 @@ export const FormDialog = ({
             </ButtonRow>
         </>
     ) : (
-        <ButtonRow>
-            <Button label="Cancel" onPress={onClose} />
-            <Button variant="primary" label="Done" onPress={onSubmit} />
-        </ButtonRow>
+        <>
+            <ErrorText message={errorMessage} />
+            <ButtonRow>
+                <Button label="Cancel" onPress={onClose} />
+                <Button
+                    variant="primary"
+                    label={submitLabel}
+                    onPress={onSubmit}
+                />
+            </ButtonRow>
+        </>
     );
     return (
         <Dialog

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
 export const styles = StyleSheet.create({
-    row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 10 },
+    row: { minHeight: 54, flexDirection: 'row', alignItems: 'center', gap: 10 },
     texts: { flex: 1, paddingVertical: 6 },
 });

@@ -1,0 +1,18 @@
+import { defineStyles } from '@src/theme/defineStyles';
+import { CARD_RADIUS } from '@src/theme/metrics';
+import { getDisplaySize } from '@src/theme/typography';
+
+export const useStyles = defineStyles(({ colors }) => ({
+    box: {
+        flex: 1,
+        alignItems: 'center',
+        paddingBottom: 6,
+        borderWidth: 1,
+        borderColor: 'transparent',
+        borderRadius: CARD_RADIUS,
+        backgroundColor: colors.control,
+    },
+    focused: { borderColor: colors.secondaryText },
+    invalid: { borderColor: colors.error },
+    input: { ...getDisplaySize(46), width: '100%', textAlign: 'center' },
+}));
