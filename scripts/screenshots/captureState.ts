@@ -4,6 +4,7 @@ import { openPreview, type PreviewOptions } from '../../test/e2e/previewPage';
 
 const OUTPUT_DIRECTORY = 'dist/screenshots';
 const ANIMATION_TIMEOUT_MS = 400;
+const KEYBOARD_HEIGHT_FRACTION = 0.45;
 
 interface Variant {
     name: string;
@@ -72,7 +73,24 @@ const enlargeText = (page: Page): Promise<void> =>
 
 interface StateOptions extends PreviewOptions {
     isLandscape?: boolean;
+    /** Approximates an open keyboard, which a browser lacks, by a shorter viewport. */
+    isKeyboardOpen?: boolean;
 }
+
+const getViewport = (
+    { width, height }: ViewportSize,
+    { isLandscape, isKeyboardOpen }: StateOptions,
+): ViewportSize => {
+    if (isLandscape) {
+        return { width: height, height: width };
+    }
+    return {
+        width,
+        height: isKeyboardOpen
+            ? Math.round(height * (1 - KEYBOARD_HEIGHT_FRACTION))
+            : height,
+    };
+};
 
 /** Writes `<name>.<variant>.png` for each theme and size, after `reachState`. */
 export const captureState = (
@@ -84,7 +102,7 @@ export const captureState = (
         await openPreview(page, options);
         await reachState(page);
         await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
-        // The state must not move on while the variants are captured.
+        // The state must not change while the variants are captured.
         await page.clock.setFixedTime(await page.evaluate(() => Date.now()));
         for (const {
             name: variantName,
@@ -92,15 +110,19 @@ export const captureState = (
             colorScheme,
             hasLargeText,
         } of VARIANTS) {
-            await page.setViewportSize(
-                options.isLandscape
-                    ? { width: viewport.height, height: viewport.width }
-                    : viewport,
-            );
+            await page.setViewportSize(getViewport(viewport, options));
             await page.emulateMedia({ colorScheme });
             await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
             if (hasLargeText) {
                 await enlargeText(page);
+            }
+            if (options.isKeyboardOpen) {
+                // A phone scrolls the focused field into view.
+                await page.evaluate(() =>
+                    document.activeElement?.scrollIntoView({
+                        block: 'nearest',
+                    }),
+                );
             }
             await page.screenshot({
                 path: `${OUTPUT_DIRECTORY}/${name}.${variantName}.png`,

@@ -44,6 +44,11 @@ captureState('history-one', storeSessions([SESSION]), openHistory);
 captureState('history-filled', { query: '?sample' }, openHistory);
 captureState('history-longest', storeSessions(LONGEST_SESSIONS), openHistory);
 
+captureState('summary-from-history', storeSessions([SESSION]), async (page) => {
+    await openHistory(page);
+    await page.getByTestId('session-row').click();
+});
+
 captureState('history-delete', storeSessions([SESSION]), async (page) => {
     await openHistory(page);
     await getButton(page, /^Kicks, Today/).click({ delay: 800 });

@@ -10,6 +10,7 @@ import {
     LARGEST_ROUTINE,
     LONGEST_TEXTS_ROUTINE,
 } from '../../test/fixtures/routines';
+import { SHARED_ROUTINE } from '../../test/fixtures/sharing';
 import { captureState } from './captureState';
 
 const PARTNER_DRILL = buildRoutine('Counter drill', [
@@ -64,6 +65,7 @@ const CLASS = 'Class display';
 captureRun('timer-running', { routine: PARTNER_DRILL, seconds: 82 });
 captureRun('timer-paused', { routine: KICKS, seconds: 52, buttons: ['Pause'] });
 captureRun('timer-warning', { routine: KICKS, seconds: 37 });
+captureRun('timer-outside-group', { routine: SHARED_ROUTINE, seconds: 95 });
 captureRun('timer-last-step', { routine: KICKS, seconds: 165 });
 captureRun('timer-longest-texts', {
     routine: LONGEST_TEXTS_ROUTINE,
@@ -153,20 +155,4 @@ captureState(
         });
         await skipSeconds(page, 200);
     },
-);
-
-captureState('launch-failed', {}, async (page) => {
-    await page.addInitScript(() => {
-        Storage.prototype.getItem = () => {
-            throw new Error('getItem rejected');
-        };
-    });
-    await page.reload();
-    await getButton(page, 'Retry').waitFor();
-});
-
-captureState(
-    'launch-damaged-data',
-    { storedValues: { 'routines.v1': [KICKS, 7] } },
-    (page) => getButton(page, 'OK').waitFor(),
 );
