@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { BackHandler, Modal } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { KICKS } from '../../fixtures/routines';
 import { performAction, pressButton, typeText } from '../../helpers/app';
@@ -18,6 +18,20 @@ const performBackGesture = () =>
             nativeEvent: { dismissCount: 1 },
         }),
     );
+
+test.each([
+    ['Cancel', () => pressButton('Cancel')],
+    ['system Back', pressSystemBack],
+    ['the back gesture', performBackGesture],
+])('%s asks before it discards a change', async (_name, leaveEditor) => {
+    await openInEditor(KICKS);
+    await typeText('Name', 'Renamed');
+
+    await leaveEditor();
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Renamed');
+});
 
 test('Discard closes the Editor and stores nothing', async () => {
     const phone = await openInEditor(KICKS);
