@@ -147,13 +147,10 @@ const config: ExpoConfig = {
         [
             'expo-splash-screen',
             {
-                image: './assets/images/splash-light.png',
+                // The splash precedes the theme setting, and white would flash in Dark.
+                image: './assets/images/splash.png',
                 imageWidth: 160,
-                backgroundColor: '#FFFFFF',
-                dark: {
-                    image: './assets/images/splash-dark.png',
-                    backgroundColor: '#000000',
-                },
+                backgroundColor: '#000000',
             },
         ],
     ],

@@ -1,6 +1,6 @@
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
@@ -31,6 +31,9 @@ export const App = ({
         ...ICON_FONT_ASSETS,
     });
     const isLoading = status === 'loading' || (!areFontsLoaded && !fontError);
+    // Each Android activity mounts `App` with its own launch URL. Retry mounts
+    // only the navigator, which must not open that URL again.
+    const isLaunchUrlReadRef = useRef(false);
 
     useEffect(() => {
         if (!isLoading) {
@@ -63,7 +66,9 @@ export const App = ({
                                     />
                                 )}
                             >
-                                <RootNavigator />
+                                <RootNavigator
+                                    isLaunchUrlReadRef={isLaunchUrlReadRef}
+                                />
                             </ErrorBoundary>
                         )}
                     </ThemeRoot>

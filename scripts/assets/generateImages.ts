@@ -81,12 +81,7 @@ const IMAGE_SPECS: ImageSpec[] = [
         sizePixels: 96,
     },
     {
-        fileName: 'splash-light.png',
-        colors: LIGHT_COLORS,
-        markScale: SPLASH_MARK_SCALE,
-    },
-    {
-        fileName: 'splash-dark.png',
+        fileName: 'splash.png',
         colors: DARK_COLORS,
         markScale: SPLASH_MARK_SCALE,
     },

@@ -6,7 +6,7 @@ import {
     type Theme as NavigationTheme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type RefObject } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { EditorScreen } from '@src/screens/EditorScreen/EditorScreen';
@@ -41,7 +41,13 @@ const buildNavigationTheme = ({ name, colors }: Theme): NavigationTheme => {
     };
 };
 
-export const RootNavigator = (): ReactNode => {
+interface RootNavigatorProps {
+    isLaunchUrlReadRef: RefObject<boolean>;
+}
+
+export const RootNavigator = ({
+    isLaunchUrlReadRef,
+}: RootNavigatorProps): ReactNode => {
     const theme = useTheme();
     const stores = useStores();
     const isMotionReduced = useReducedMotion();
@@ -50,7 +56,7 @@ export const RootNavigator = (): ReactNode => {
         buildInitialState(stores.run.getState()),
     );
     useRunNavigation(navigation);
-    useIncomingLinks(navigation);
+    useIncomingLinks(navigation, isLaunchUrlReadRef);
 
     // No screen is a native modal, so a dialog never opens over another modal.
     const overlayAnimation = isMotionReduced ? 'none' : 'slide_from_bottom';

@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { ToastView } from '@src/components/ui/ToastView';
+import { useAnnouncement } from '@src/components/ui/useAnnouncement';
 import { useFeedbackStore } from '@src/state/hooks';
 
 const TOAST_DURATION_MS = 5000;
@@ -9,12 +9,12 @@ const TOAST_DURATION_MS = 5000;
 export const ToastHost = (): ReactNode => {
     const toast = useFeedbackStore((state) => state.toast);
     const hideToast = useFeedbackStore((state) => state.hideToast);
+    useAnnouncement(toast?.message);
 
     useEffect(() => {
         if (!toast) {
             return;
         }
-        AccessibilityInfo.announceForAccessibility(toast.message);
         const timeoutId = setTimeout(hideToast, TOAST_DURATION_MS);
         return () => clearTimeout(timeoutId);
     }, [toast, hideToast]);

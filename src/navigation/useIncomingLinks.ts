@@ -2,17 +2,13 @@ import {
     StackActions,
     type NavigationContainerRef,
 } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, type RefObject } from 'react';
 import { Keyboard } from 'react-native';
 
 import { isRoutineUrl } from '@src/core/sharing/link';
 import { useServices, useStores } from '@src/state/hooks';
 
 import type { StackParams } from './routes';
-
-// The OS keeps returning the launch URL, and Retry on the error screen mounts
-// the navigator again. One `links` service exists per launch.
-const servicesWithReadUrl = new WeakSet();
 
 const openImport = (
     navigation: NavigationContainerRef<StackParams>,
@@ -33,15 +29,16 @@ const openImport = (
 /** Opens Import for a routine link that launches the app or arrives later. */
 export const useIncomingLinks = (
     navigation: NavigationContainerRef<StackParams>,
+    isLaunchUrlReadRef: RefObject<boolean>,
 ): void => {
     const { links, logError } = useServices();
     const { feedback } = useStores();
 
     useEffect(() => {
-        if (servicesWithReadUrl.has(links)) {
+        if (isLaunchUrlReadRef.current) {
             return;
         }
-        servicesWithReadUrl.add(links);
+        isLaunchUrlReadRef.current = true;
         links
             .getInitialUrl()
             .then((url) => {
@@ -52,7 +49,7 @@ export const useIncomingLinks = (
             .catch((error: unknown) =>
                 logError('Opening the launch URL failed', error),
             );
-    }, [links, logError, navigation]);
+    }, [isLaunchUrlReadRef, links, logError, navigation]);
 
     useEffect(
         () =>

@@ -8,24 +8,18 @@ export const FONT_ASSETS = {
     BarlowCondensed_700Bold,
 };
 
-// Android clips Barlow Condensed in a line below its natural height.
-export const DISPLAY_LINE_HEIGHT_EM = 1.2;
-
-export const getDisplaySize = (fontSize: number): TextStyle => ({
-    fontSize,
-    lineHeight: Math.ceil(fontSize * DISPLAY_LINE_HEIGHT_EM),
-});
-
 const createDisplayStyle = (
     fontFamily: keyof typeof FONT_ASSETS,
     fontSize: number,
 ): TextStyle => ({
-    ...getDisplaySize(fontSize),
+    fontSize,
     fontFamily,
     fontVariant: ['tabular-nums'],
     includeFontPadding: false,
 });
 
+// Only running text sets a line height. Android scales one past the limit of
+// `maxFontSizeMultiplier`, and clips a fallback glyph that is taller.
 export const TEXT_STYLES = {
     title: {
         ...createDisplayStyle('BarlowCondensed_700Bold', 40),
@@ -43,11 +37,11 @@ export const TEXT_STYLES = {
     largeNumber: createDisplayStyle('BarlowCondensed_700Bold', 34),
     number: createDisplayStyle('BarlowCondensed_700Bold', 26),
     callout: createDisplayStyle('BarlowCondensed_600SemiBold', 26),
-    strong: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
+    strong: { fontSize: 17, fontWeight: '600' },
     body: { fontSize: 16, lineHeight: 22 },
-    label: { fontSize: 15, lineHeight: 20, fontWeight: '600' },
+    label: { fontSize: 15, fontWeight: '600' },
     caption: { fontSize: 14, lineHeight: 19 },
-    small: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+    small: { fontSize: 12, fontWeight: '600' },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;

@@ -57,7 +57,7 @@ test('a mistyped reminder time is reported, and saves once corrected', async ({
     await minutes.fill('75');
     await getButton(page, 'Save').click();
     await expect(page.getByRole('alert')).toHaveText(
-        'The minutes must be from 0 to 59',
+        'The minutes must be 0 to 59',
     );
     await expect(minutes).toHaveValue('75');
     await minutes.fill('5');

@@ -5,7 +5,7 @@ import {
     KeyboardAvoidingView,
     Modal,
     Pressable,
-    ScrollView,
+    useWindowDimensions,
     View,
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ThemedText } from '../ui/ThemedText';
 import { useStyles } from './Dialog.styles';
+import { DialogContent } from './DialogContent';
 
 interface DialogProps {
     title: string;
@@ -40,6 +41,7 @@ export const Dialog = ({
     const { top, bottom } = useSafeAreaInsets();
     const isMotionReduced = useReducedMotion();
     const isFocused = useIsFocused();
+    const { width, height } = useWindowDimensions();
     return (
         <Modal
             visible={isFocused}
@@ -47,7 +49,8 @@ export const Dialog = ({
             statusBarTranslucent
             navigationBarTranslucent
             animationType={isMotionReduced ? 'none' : 'fade'}
-            supportedOrientations={['portrait', 'landscape']}
+            // On iOS, a modal does not inherit the orientation lock of its screen.
+            supportedOrientations={[width > height ? 'landscape' : 'portrait']}
             onRequestClose={onClose}
         >
             <Pressable
@@ -64,16 +67,12 @@ export const Dialog = ({
                         { marginTop: top + 12, marginBottom: bottom + 12 },
                     ]}
                 >
-                    <ScrollView
-                        keyboardShouldPersistTaps="handled"
-                        alwaysBounceVertical={false}
-                        contentContainerStyle={styles.content}
-                    >
+                    <DialogContent>
                         <ThemedText role="heading" variant="heading">
                             {title}
                         </ThemedText>
                         {children}
-                    </ScrollView>
+                    </DialogContent>
                     <View style={styles.footer}>{footer}</View>
                 </View>
             </KeyboardAvoidingView>

@@ -4,8 +4,11 @@ import { ButtonRow } from '@src/components/layout/ButtonRow';
 import { Button } from '@src/components/ui/Button';
 import { ErrorText } from '@src/components/ui/ErrorText';
 import { ThemedText } from '@src/components/ui/ThemedText';
+import { useAnnouncement } from '@src/components/ui/useAnnouncement';
 
 import { Dialog } from './Dialog';
+
+const DISCARD_QUESTION = 'Discard changes?';
 
 interface FormDialogProps {
     title: string;
@@ -32,10 +35,11 @@ export const FormDialog = ({
     children,
 }: FormDialogProps): ReactNode => {
     const [isConfirming, setIsConfirming] = useState(false);
+    useAnnouncement(isConfirming ? DISCARD_QUESTION : undefined);
     const footer = isConfirming ? (
         <>
-            <ThemedText role="alert" aria-live="polite" variant="strong">
-                Discard changes?
+            <ThemedText role="alert" variant="strong">
+                {DISCARD_QUESTION}
             </ThemedText>
             <ButtonRow>
                 <Button

@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 
 import { ThemedText } from './ThemedText';
+import { useAnnouncement } from './useAnnouncement';
 
 interface ErrorTextProps {
     message: string | undefined;
 }
 
-export const ErrorText = ({ message }: ErrorTextProps): ReactNode =>
-    message !== undefined && (
-        <ThemedText
-            role="alert"
-            aria-live="polite"
-            variant="caption"
-            tone="error"
-        >
-            {message}
-        </ThemedText>
+export const ErrorText = ({ message }: ErrorTextProps): ReactNode => {
+    useAnnouncement(message);
+    return (
+        message !== undefined && (
+            <ThemedText role="alert" variant="caption" tone="error">
+                {message}
+            </ThemedText>
+        )
     );
+};

@@ -1,6 +1,5 @@
 import { defineStyles } from '@src/theme/defineStyles';
 import { CARD_PADDING, CARD_RADIUS } from '@src/theme/metrics';
-import { getDisplaySize } from '@src/theme/typography';
 
 const CHILD_INDENT = 18;
 
@@ -17,7 +16,7 @@ export const useStyles = defineStyles(({ colors }) => ({
         borderBottomRightRadius: CARD_RADIUS,
         backgroundColor: colors.text,
     },
-    tabText: getDisplaySize(18),
+    tabText: { fontSize: 18 },
     children: {
         paddingLeft: CARD_PADDING + CHILD_INDENT,
         paddingRight: CARD_PADDING,

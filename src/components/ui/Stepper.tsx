@@ -7,6 +7,8 @@ import { useStyles } from './Stepper.styles';
 interface StepperProps {
     /** Names the value in the button labels: `Increase <name>`. */
     name: string;
+    /** Read with each button, so a screen reader tells the result of a step. */
+    valueText: string;
     canDecrease: boolean;
     canIncrease: boolean;
     onStep: (direction: -1 | 1) => void;
@@ -16,6 +18,7 @@ interface StepperProps {
 
 export const Stepper = ({
     name,
+    valueText,
     canDecrease,
     canIncrease,
     onStep,
@@ -27,6 +30,7 @@ export const Stepper = ({
             <IconButton
                 icon="remove"
                 label={`Decrease ${name}`}
+                aria-valuetext={valueText}
                 disabled={!canDecrease}
                 onPress={() => onStep(-1)}
             />
@@ -34,6 +38,7 @@ export const Stepper = ({
             <IconButton
                 icon="add"
                 label={`Increase ${name}`}
+                aria-valuetext={valueText}
                 disabled={!canIncrease}
                 onPress={() => onStep(1)}
             />

@@ -1,6 +1,5 @@
 import { defineStyles } from '@src/theme/defineStyles';
 import { CARD_RADIUS } from '@src/theme/metrics';
-import { getDisplaySize } from '@src/theme/typography';
 
 export const useStyles = defineStyles(({ colors }) => ({
     box: {
@@ -14,5 +13,5 @@ export const useStyles = defineStyles(({ colors }) => ({
     },
     focused: { borderColor: colors.secondaryText },
     invalid: { borderColor: colors.error },
-    input: { ...getDisplaySize(46), width: '100%', textAlign: 'center' },
+    input: { fontSize: 46, width: '100%', textAlign: 'center' },
 }));

@@ -18,7 +18,7 @@ const createRangeSchema = (
     min: number,
     max: number,
 ): z.ZodNumber => {
-    const message = `${name} must be from ${min} to ${max}`;
+    const message = `${name} must be ${min} to ${max}`;
     return z.number().min(min, message).max(max, message);
 };
 

@@ -129,10 +129,8 @@ describe('adding and editing', () => {
         await typeText('Minutes', '75');
         await pressButton('Save');
 
-        expect(screen.getByText('The hour must be from 1 to 12')).toBeVisible();
-        expect(
-            screen.getByText('The minutes must be from 0 to 59'),
-        ).toBeVisible();
+        expect(screen.getByText('The hour must be 1 to 12')).toBeVisible();
+        expect(screen.getByText('The minutes must be 0 to 59')).toBeVisible();
         expect(screen.getByLabelText('Minutes')).toHaveDisplayValue('75');
         expect(listStored(phone)).toBeNull();
     });

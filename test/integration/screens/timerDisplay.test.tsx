@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Dimensions } from 'react-native';
 
+import { TimerScreen } from '@src/screens/TimerScreen/TimerScreen';
 import { LIGHT_COLORS } from '@src/theme/colors';
 
 import { buildPhase, buildRoutine, KICKS } from '../../fixtures/routines';
@@ -145,6 +146,27 @@ describe('the class display', () => {
 });
 
 describe('the lock', () => {
+    test('system Back does not leave the locked Timer', async () => {
+        await startOnTimer(KICKS);
+        await pressButton('Lock controls');
+
+        await performAction(() =>
+            screen.UNSAFE_getByType(TimerScreen).props.navigation.goBack(),
+        );
+
+        expectCountdown('Kicks', '0:40');
+        expect(screen.getByText('Hold the lock to unlock')).toBeOnTheScreen();
+    });
+
+    test('a locked Timer still ends on the Summary', async () => {
+        await startOnTimer(buildRoutine('Short', [buildPhase('kicks', 5)]));
+        await pressButton('Lock controls');
+
+        await waitForSeconds(5);
+
+        expect(screen.getByText('Finished')).toBeVisible();
+    });
+
     test('the controls ignore taps, also after a tap on the lock', async () => {
         await startOnTimer(KICKS);
         await pressButton('Lock controls');
@@ -165,7 +187,7 @@ describe('the lock', () => {
         expect(screen.queryByText('Stop training?')).toBeNull();
     });
 
-    test.each(['longPress', 'accessibilityAction'])(
+    test.each(['longPress', 'accessibilityAction', 'accessibilityTap'])(
         'a %s on it unlocks the controls',
         async (eventName) => {
             await startOnTimer(KICKS);

@@ -6,6 +6,7 @@ import { Stepper } from '@src/components/ui/Stepper';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { MAX_DURATION_SEC, MIN_DURATION_SEC } from '@src/core/routine/limits';
 import { getAdjacentDuration } from '@src/core/routine/getAdjacentDuration';
+import { formatDuration } from '@src/core/text/formatDuration';
 
 import { useDurationInputs } from '../hooks/useDurationInputs';
 import { styles } from './stepperInput.styles';
@@ -29,6 +30,7 @@ export const DurationStepper = ({
     return (
         <Stepper
             name={label.toLowerCase()}
+            valueText={formatDuration(value)}
             canDecrease={value > MIN_DURATION_SEC}
             canIncrease={value < MAX_DURATION_SEC}
             onStep={(direction) =>

@@ -14,12 +14,14 @@ import type { FlatList } from 'react-native-gesture-handler';
 
 import { FadeInRow } from '@src/components/layout/FadeInRow';
 import { ThemedText } from '@src/components/ui/ThemedText';
-import { listEditorRows, type EditorRow } from '@src/core/routine/editorRows';
+import { listEditorRows } from '@src/core/routine/editorRows';
 import { moveEditorRow } from '@src/core/routine/moveEditorRow';
 import type { Item } from '@src/core/routine/schema';
+import { SCREEN_PADDING, TOUCH_TARGET_SIZE } from '@src/theme/metrics';
 
 import type { OpenDialog } from '../hooks/useDialogRequest';
 import type { ItemActions } from '../hooks/useItemActions';
+import type { ListRow } from '../hooks/useListScroll';
 import { styles } from './EditorList.styles';
 import { EmptyGuide } from './EmptyGuide';
 import { GroupEndRow } from './GroupEndRow';
@@ -28,6 +30,8 @@ import { PhaseRow } from './PhaseRow';
 
 // Above the distance at which a scroll or a swipe begins, so both can.
 const DRAG_ACTIVATION_DISTANCE = 12;
+// A pan outside the column of handles would leave an offset for the next drag.
+const DRAG_HIT_SLOP = { right: 0, width: TOUCH_TARGET_SIZE + SCREEN_PADDING };
 const DROP_ANIMATION = {
     damping: 30,
     mass: 0.5,
@@ -36,13 +40,13 @@ const DROP_ANIMATION = {
 };
 
 interface EditorListProps {
-    listRef: Ref<FlatList<EditorRow>>;
+    listRef: Ref<FlatList<ListRow>>;
     header: ReactElement;
     items: Item[];
     actions: ItemActions;
     openDialog: OpenDialog;
     onScrollOffsetChange: (offset: number) => void;
-    onScrollToIndexFailed: FlatListProps<EditorRow>['onScrollToIndexFailed'];
+    onScrollToIndexFailed: FlatListProps<ListRow>['onScrollToIndexFailed'];
 }
 
 export const EditorList = ({
@@ -53,16 +57,23 @@ export const EditorList = ({
     openDialog,
     ...scrollProps
 }: EditorListProps): ReactNode => {
-    const rows = useMemo(() => listEditorRows(items), [items]);
+    // The list clears its drag offsets only when the keys in its data change,
+    // so a refused drop increases `keyVersion`.
+    const [keyVersion, setKeyVersion] = useState(0);
+    const rows = useMemo(
+        () =>
+            listEditorRows(items).map((row) => ({
+                ...row,
+                key: `${row.kind}:${row.item.id}:${keyVersion}`,
+            })),
+        [items, keyVersion],
+    );
     const [initialIds] = useState(
         () => new Set(rows.map(({ item }) => item.id)),
     );
     const [draggedId, setDraggedId] = useState<string>();
-    // A cell keeps its drag offset until its layout changes. After a drop that
-    // moves nothing, new keys remount the cells to clear it.
-    const [keyVersion, setKeyVersion] = useState(0);
 
-    const dropRow = ({ from, to }: DragEndParams<EditorRow>): void => {
+    const dropRow = ({ from, to }: DragEndParams<ListRow>): void => {
         setDraggedId(undefined);
         const movedItems = moveEditorRow(items, from, to);
         if (movedItems !== items) {
@@ -76,7 +87,7 @@ export const EditorList = ({
         item: row,
         drag,
         isActive,
-    }: RenderItemParams<EditorRow>): ReactNode => {
+    }: RenderItemParams<ListRow>): ReactNode => {
         const dragProps = { actions, isDragged: isActive, onDrag: drag };
         if (row.kind === 'groupStart') {
             return <GroupStartRow row={row} {...dragProps} />;
@@ -105,9 +116,7 @@ export const EditorList = ({
         <DraggableFlatList
             ref={listRef}
             data={rows}
-            keyExtractor={({ kind, item }) =>
-                `${kind}:${item.id}:${keyVersion}`
-            }
+            keyExtractor={({ key }) => key}
             renderItem={(params) => (
                 <FadeInRow isNew={!initialIds.has(params.item.item.id)}>
                     {renderRow(params)}
@@ -127,6 +136,7 @@ export const EditorList = ({
                 )
             }
             activationDistance={DRAG_ACTIVATION_DISTANCE}
+            dragHitSlop={DRAG_HIT_SLOP}
             animationConfig={DROP_ANIMATION}
             onDragBegin={(index) => setDraggedId(rows[index]?.item.id)}
             onDragEnd={dropRow}

@@ -27,6 +27,7 @@ export const RepeatStepper = ({
 }: RepeatStepperProps): ReactNode => (
     <Stepper
         name={label.toLowerCase()}
+        valueText={String(value)}
         canDecrease={value > MIN_REPEAT}
         canIncrease={value < MAX_REPEAT}
         onStep={(direction) => {

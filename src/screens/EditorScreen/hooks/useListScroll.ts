@@ -14,8 +14,10 @@ import { findRowIndex, type EditorRow } from '@src/core/routine/editorRows';
 const LAYOUT_DELAY_MS = 80;
 const MAX_ATTEMPT_COUNT = 60;
 
+export type ListRow = EditorRow & { key: string };
+
 interface ListScroll {
-    listRef: RefObject<FlatList<EditorRow> | null>;
+    listRef: RefObject<FlatList<ListRow> | null>;
     scrollToItem: (id: string) => void;
     scrollToTop: () => void;
     /** The list's `onScrollToIndexFailed`: the row is not measured yet. */
@@ -27,7 +29,7 @@ interface ListScroll {
 
 export const useListScroll = (): ListScroll => {
     const animated = !useReducedMotion();
-    const listRef = useRef<FlatList<EditorRow>>(null);
+    const listRef = useRef<FlatList<ListRow>>(null);
     const [target, setTarget] = useState<{
         id: string;
         attemptCount: number;

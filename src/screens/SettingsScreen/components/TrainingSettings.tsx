@@ -13,6 +13,7 @@ import { useSetting } from '../hooks/useSetting';
 const WarningLeadRow = (): ReactNode => {
     const leadSec = useSettingsStore(({ settings }) => settings.warningLeadSec);
     const updateSettings = useSettingsStore((state) => state.updateSettings);
+    const valueText = leadSec === 0 ? 'Off' : `${leadSec} s`;
     // Rapid taps can arrive before a button is disabled, so each one is clamped.
     const stepLead = (direction: number): void =>
         void updateSettings(({ warningLeadSec }) => ({
@@ -25,13 +26,12 @@ const WarningLeadRow = (): ReactNode => {
         <LabeledRow icon="alarm-outline" label="Warning before end">
             <Stepper
                 name="warning before end"
+                valueText={valueText}
                 canDecrease={leadSec > 0}
                 canIncrease={leadSec < MAX_WARNING_LEAD_SEC}
                 onStep={stepLead}
             >
-                <ThemedText aria-live="polite" variant="number">
-                    {leadSec === 0 ? 'Off' : `${leadSec} s`}
-                </ThemedText>
+                <ThemedText variant="number">{valueText}</ThemedText>
             </Stepper>
         </LabeledRow>
     );

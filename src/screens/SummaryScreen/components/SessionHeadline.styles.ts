@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 
 import { PILL_RADIUS } from '@src/theme/metrics';
-import { getDisplaySize } from '@src/theme/typography';
 
 export const styles = StyleSheet.create({
     headline: { alignItems: 'center', paddingTop: 4, paddingBottom: 8 },
@@ -19,5 +18,5 @@ export const styles = StyleSheet.create({
         textAlign: 'center',
     },
     centered: { textAlign: 'center' },
-    total: { ...getDisplaySize(90), marginBottom: -6 },
+    total: { fontSize: 90, marginBottom: -6 },
 });

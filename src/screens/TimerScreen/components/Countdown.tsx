@@ -11,7 +11,6 @@ import type { ActiveRun } from '@src/core/run/schema';
 import { getRemainingSec } from '@src/core/run/selectors';
 import { formatDuration } from '@src/core/text/formatDuration';
 import { useRunTime, useSettingsStore } from '@src/state/hooks';
-import { DISPLAY_LINE_HEIGHT_EM } from '@src/theme/typography';
 import { useRunColors } from '@src/theme/useRunColors';
 
 import type { Size } from '../hooks/useMeasuredSize';
@@ -22,6 +21,7 @@ import { SizedText } from './SizedText';
 const DIGIT_WIDTH_EM = 0.498;
 const COLON_WIDTH_EM = 0.275;
 const DIGIT_HEIGHT_EM = 0.76;
+const LINE_HEIGHT_EM = 1.2;
 
 interface CountdownProps {
     run: ActiveRun;
@@ -60,8 +60,7 @@ export const Countdown = ({ run, maxSize }: CountdownProps): ReactNode => {
         Math.min(maxSize.width / widthEm, maxSize.height / DIGIT_HEIGHT_EM),
     );
     // A negative margin trims the line box; a short line height would clip it.
-    const marginVertical =
-        (fontSize * (DIGIT_HEIGHT_EM - DISPLAY_LINE_HEIGHT_EM)) / 2;
+    const marginVertical = (fontSize * (DIGIT_HEIGHT_EM - LINE_HEIGHT_EM)) / 2;
     return (
         <Animated.View style={[styles.frame, { marginVertical }, pulseStyle]}>
             <SizedText

@@ -18,7 +18,7 @@ interface DialProps {
 export const Dial = ({ run }: DialProps): ReactNode => {
     const [{ width, height }, onLayout] = useMeasuredSize();
     const size = Math.floor(Math.min(width, height));
-    const slot = { width: size * 0.64, height: size * 0.19 };
+    const slot = { width: size * 0.64, height: size * 0.25 };
     return (
         <View style={styles.area} onLayout={onLayout}>
             <Ring run={run} size={size} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@src/components/ui/useAnnouncement';
 import type { ActiveRun } from '@src/core/run/schema';
 import { getCurrentStep, isGettingReady } from '@src/core/run/selectors';
 import { countCodePoints } from '@src/core/text/codePoints';
@@ -12,7 +13,8 @@ import { styles } from './PhaseDetail.styles';
 import { SizedText } from './SizedText';
 
 // A longer text takes two lines in a smaller size.
-const MAX_SINGLE_LINE_LENGTH = 18;
+const MAX_LABEL_LINE_LENGTH = 18;
+const MAX_CALLOUT_LINE_LENGTH = 14;
 
 interface PhaseDetailProps {
     run: ActiveRun;
@@ -29,6 +31,7 @@ export const PhaseDetail = ({
     const { colors } = useTheme();
     const { accent } = useRunColors(run);
     const callout = useCallout(run);
+    useAnnouncement(callout);
     const badgeSize = {
         paddingHorizontal: fontSize / 2,
         borderRadius: fontSize,
@@ -55,11 +58,12 @@ export const PhaseDetail = ({
     }
     const text =
         callout ?? (isGettingReady(run) ? '' : getCurrentStep(run).label);
-    const scale = countCodePoints(text) > MAX_SINGLE_LINE_LENGTH ? 0.7 : 1;
+    const maxLineLength =
+        callout === undefined ? MAX_LABEL_LINE_LENGTH : MAX_CALLOUT_LINE_LENGTH;
+    const scale = countCodePoints(text) > maxLineLength ? 0.7 : 1;
     if (callout !== undefined) {
         return (
             <View
-                aria-live="assertive"
                 style={[styles.badge, badgeSize, { backgroundColor: accent }]}
             >
                 <SizedText

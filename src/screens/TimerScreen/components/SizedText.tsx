@@ -1,7 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 
 import { ThemedText } from '@src/components/ui/ThemedText';
-import { getDisplaySize } from '@src/theme/typography';
 
 interface SizedTextProps extends ComponentProps<typeof ThemedText> {
     fontSize: number;
@@ -17,7 +16,7 @@ export const SizedText = ({
         variant="number"
         allowFontScaling={false}
         numberOfLines={1}
-        style={[getDisplaySize(fontSize), style]}
+        style={[{ fontSize }, style]}
         {...textProps}
     />
 );

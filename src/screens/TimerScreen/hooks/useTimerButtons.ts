@@ -2,6 +2,7 @@ import type { IconButtonProps } from '@src/components/ui/IconButton';
 import { useStackNavigation } from '@src/navigation/routes';
 import { useStores } from '@src/state/hooks';
 
+import { useBackLock } from './useBackLock';
 import { useStopPrompt } from './useStopPrompt';
 
 export interface TimerButton extends Omit<IconButtonProps, 'icon'> {
@@ -45,6 +46,10 @@ export const useTimerButtons = ({
     const { extend, pause, resume, rewind, skip } = stores.run.getState();
     const { hideToast, showToast } = stores.feedback.getState();
 
+    const showUnlockHint = (): void =>
+        showToast({ message: 'Hold the lock to unlock' });
+    useBackLock(isLocked, showUnlockHint);
+
     const unlockControls = (): void => {
         hideToast();
         onLockChange(false);
@@ -53,9 +58,11 @@ export const useTimerButtons = ({
         icon: 'lock-closed',
         label: 'Unlock controls',
         isPrimary: true,
-        onPress: () => showToast({ message: 'Hold the lock to unlock' }),
+        onPress: showUnlockHint,
         onLongPress: unlockControls,
-        accessibilityActions: [{ name: 'activate' }],
+        // A screen reader's double tap unlocks: as an action on Android, as a tap on iOS.
+        accessibilityActions: [{ name: 'activate', label: 'Unlock controls' }],
+        onAccessibilityTap: unlockControls,
         onAccessibilityAction: unlockControls,
     };
     const lockButton: TimerButton = {
