@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import { durationSchema, repeatSchema, type Group } from './schema';
+import { createRepeatSchema, durationSchema, type Group } from './schema';
 
 export const PARTNER_DRILL_TYPES = ['attack', 'defense', 'rest'] as const;
 
@@ -9,7 +9,7 @@ export const partnerDrillSchema = z.object({
     attack: durationSchema,
     defense: durationSchema,
     rest: durationSchema,
-    repeat: repeatSchema,
+    repeat: createRepeatSchema('Rounds'),
 });
 
 export type PartnerDrill = z.infer<typeof partnerDrillSchema>;

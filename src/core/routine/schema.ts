@@ -18,7 +18,6 @@ import { measureItems } from './measureItems';
 import { PHASE_TYPES } from './phaseTypes';
 
 const DURATION_MESSAGE = `Duration must be ${formatDuration(MIN_DURATION_SEC)} to ${formatDuration(MAX_DURATION_SEC)}`;
-const REPEAT_MESSAGE = `Repeat must be ${MIN_REPEAT} to ${MAX_REPEAT}`;
 
 const createTextSchema = (fieldName: string, maxLength: number) =>
     z
@@ -37,11 +36,14 @@ export const durationSchema = z
     .min(MIN_DURATION_SEC, DURATION_MESSAGE)
     .max(MAX_DURATION_SEC, DURATION_MESSAGE);
 
-export const repeatSchema = z
-    .number()
-    .int(REPEAT_MESSAGE)
-    .min(MIN_REPEAT, REPEAT_MESSAGE)
-    .max(MAX_REPEAT, REPEAT_MESSAGE);
+export const createRepeatSchema = (fieldName: string): z.ZodNumber => {
+    const message = `${fieldName} must be ${MIN_REPEAT} to ${MAX_REPEAT}`;
+    return z
+        .number()
+        .int(message)
+        .min(MIN_REPEAT, message)
+        .max(MAX_REPEAT, message);
+};
 
 export const techniqueSchema = createTextSchema(
     'A technique',
@@ -72,7 +74,7 @@ export const phaseSchema = z.object({
 export const groupSchema = z.object({
     kind: z.literal('group'),
     id: z.string(),
-    repeat: repeatSchema,
+    repeat: createRepeatSchema('Repeat'),
     children: z.array(phaseSchema).min(1, 'Add a phase to this group'),
     skipLastRest: z.boolean().optional(),
 });

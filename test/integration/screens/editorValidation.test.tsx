@@ -139,7 +139,7 @@ test.each([
         'Label can have at most 40 characters',
     ],
     ['Partner drill', 'Rest seconds', '3', DURATION_MESSAGE],
-    ['Partner drill', 'Rounds', '51', 'Repeat must be 1 to 50'],
+    ['Partner drill', 'Rounds', '51', 'Rounds must be 1 to 50'],
 ])(
     'in "%s", an invalid %s blocks Done',
     async (button, label, text, message) => {
