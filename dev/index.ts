@@ -6,7 +6,12 @@ import { createPlayerTrack } from '@src/services/device/audioTracks';
 import { createCommonServices } from '@src/services/device/createCommonServices';
 
 import { createBrowserServices } from './browserServices';
+import { emulateNativeViews } from './emulateNativeViews';
 import { createPreviewNotifier } from './previewNotifier';
+
+if (Platform.OS === 'web') {
+    emulateNativeViews();
+}
 
 const commonServices = createCommonServices();
 

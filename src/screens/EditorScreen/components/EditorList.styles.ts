@@ -4,9 +4,6 @@ import { CARD_GAP, SCREEN_PADDING } from '@src/theme/metrics';
 
 export const styles = StyleSheet.create({
     container: { flex: 1 },
-    // The drag needs cell offsets that ignore the scroll offset. `measureLayout`
-    // subtracts it in a browser if the scroll view is a containing block.
-    list: { position: 'static', transform: [] },
     // No gap: the rows of a group join into one card.
     content: { paddingHorizontal: SCREEN_PADDING, paddingBottom: CARD_GAP },
     dimmed: { opacity: 0.35 },

@@ -144,7 +144,7 @@ export const EditorList = ({
             windowSize={7}
             keyboardShouldPersistTaps="handled"
             containerStyle={styles.container}
-            style={styles.list}
+            testID="editor-list"
             contentContainerStyle={styles.content}
             {...scrollProps}
         />

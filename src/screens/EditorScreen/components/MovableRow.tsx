@@ -18,8 +18,6 @@ interface MovableRowProps {
     isDragged: boolean;
     onDrag: () => void;
     onDelete: () => void;
-    /** Called when a swipe is released too early to delete. */
-    onSwipeCancel?: () => void;
     children: ReactNode;
 }
 
@@ -29,7 +27,6 @@ export const MovableRow = ({
     isDragged,
     onDrag,
     onDelete,
-    onSwipeCancel,
     children,
 }: MovableRowProps): ReactNode => {
     const styles = useStyles();
@@ -41,7 +38,6 @@ export const MovableRow = ({
                 hitSlop={SWIPE_HIT_SLOP}
                 rightThreshold={DELETE_DISTANCE}
                 overshootRight={false}
-                onSwipeableWillClose={onSwipeCancel}
                 onSwipeableWillOpen={onDelete}
                 renderRightActions={() => (
                     <View style={styles.deletePanel}>

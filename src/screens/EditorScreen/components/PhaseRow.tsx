@@ -1,4 +1,4 @@
-import { memo, useRef, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { PhaseLine } from '@src/components/ui/PhaseLine';
 import { Touchable } from '@src/components/ui/Touchable';
@@ -32,17 +32,12 @@ const PhaseRowContent = ({
     const phase = row.item;
     const isInGroup = row.groupId !== null;
     const errorMessage = findRowError(row);
-    // With a mouse, the release of a swipe also presses the row.
-    const hasSwipedRef = useRef(false);
     return (
         <MovableRow
             shape={isInGroup ? 'child' : 'single'}
             isDragged={isDragged}
             onDrag={onDrag}
             onDelete={() => actions.deleteItem(phase)}
-            onSwipeCancel={() => {
-                hasSwipedRef.current = true;
-            }}
         >
             <Touchable
                 aria-label={joinDetails([
@@ -51,14 +46,7 @@ const PhaseRowContent = ({
                     isInGroup ? 'In group' : '',
                 ])}
                 {...buildRowActionProps(phase, actions)}
-                onPressIn={() => {
-                    hasSwipedRef.current = false;
-                }}
-                onPress={() => {
-                    if (!hasSwipedRef.current) {
-                        openDialog({ kind: 'editPhase', phase });
-                    }
-                }}
+                onPress={() => openDialog({ kind: 'editPhase', phase })}
                 style={[styles.button, isInGroup && styles.indented]}
             >
                 <PhaseLine phase={phase} errorMessage={errorMessage} />
