@@ -9,6 +9,7 @@ import {
     type FeedbackState,
 } from './feedbackStore';
 import { createPermissionStore, type PermissionState } from './permissionStore';
+import { buildNotice } from './prompts';
 import { createRemindersStore, type RemindersState } from './remindersStore';
 import { createRoutinesStore, type RoutinesState } from './routinesStore';
 import { createRunStore, type RunState } from './runStore';
@@ -35,12 +36,13 @@ export const createAppContext = (services: Services): AppContext => {
     const { showPrompt, showToast } = feedback.getState();
 
     const onInvalidValue = (): void =>
-        showPrompt({
-            title: 'Some data was damaged',
-            message:
-                "Sijak couldn't read part of what was saved. Everything else has loaded, and a copy of the damaged data is kept on this device.",
-            actions: [{ label: 'OK', variant: 'primary' }],
-        });
+        showPrompt(
+            buildNotice({
+                title: 'Some data was damaged',
+                message:
+                    "Sijak couldn't read part of what was saved. Everything else has loaded, and a copy of the damaged data is kept on this device.",
+            }),
+        );
 
     const context: StoreContext = {
         services,

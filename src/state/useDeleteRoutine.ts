@@ -4,6 +4,7 @@ import type { Routine } from '@src/core/routine/schema';
 import { isRunInProgress } from '@src/core/run/selectors';
 
 import { useStores } from './hooks';
+import { buildDeletePrompt, buildNotice } from './prompts';
 
 type DeleteRoutine = (routine: Routine, onDeleted?: () => void) => void;
 
@@ -15,31 +16,25 @@ export const useDeleteRoutine = (): DeleteRoutine => {
             const { showPrompt } = stores.feedback.getState();
             const { run } = stores.run.getState();
             if (run?.routineId === id && isRunInProgress(run)) {
-                showPrompt({
-                    title: 'Routine in progress',
-                    message: `“${name}” can't be deleted during its run. Finish or stop the run first.`,
-                    actions: [{ label: 'OK', variant: 'primary' }],
-                });
+                showPrompt(
+                    buildNotice({
+                        title: 'Routine in progress',
+                        message: `“${name}” can't be deleted during its run. Finish or stop the run first.`,
+                    }),
+                );
                 return;
             }
 
-            const deleteRoutine = async (): Promise<void> => {
-                if (await stores.routines.getState().deleteRoutine(id)) {
-                    onDeleted?.();
-                }
-            };
-            showPrompt({
-                title: 'Delete this routine?',
-                message: `“${name}” will be deleted. Its sessions stay in your history.`,
-                actions: [
-                    { label: 'Cancel', variant: 'secondary' },
+            showPrompt(
+                buildDeletePrompt(
                     {
-                        label: 'Delete',
-                        variant: 'danger',
-                        onPress: () => void deleteRoutine(),
+                        title: 'Delete this routine?',
+                        message: `“${name}” will be deleted. Its sessions stay in your history.`,
                     },
-                ],
-            });
+                    () => stores.routines.getState().deleteRoutine(id),
+                    onDeleted,
+                ),
+            );
         },
         [stores],
     );

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import type { Session } from '@src/core/history/schema';
 
 import { useStores } from './hooks';
+import { buildDeletePrompt } from './prompts';
 
 type DeleteSession = (session: Session, onDeleted?: () => void) => void;
 
@@ -10,25 +11,17 @@ type DeleteSession = (session: Session, onDeleted?: () => void) => void;
 export const useDeleteSession = (): DeleteSession => {
     const { feedback, sessions } = useStores();
     return useCallback(
-        (session, onDeleted) => {
-            const deleteSession = async (): Promise<void> => {
-                if (await sessions.getState().deleteSession(session)) {
-                    onDeleted?.();
-                }
-            };
-            feedback.getState().showPrompt({
-                title: 'Delete this session?',
-                message: `This run of “${session.routineName}” will be removed from your history.`,
-                actions: [
-                    { label: 'Cancel', variant: 'secondary' },
+        (session, onDeleted) =>
+            feedback.getState().showPrompt(
+                buildDeletePrompt(
                     {
-                        label: 'Delete',
-                        variant: 'danger',
-                        onPress: () => void deleteSession(),
+                        title: 'Delete this session?',
+                        message: `This run of “${session.routineName}” will be removed from your history.`,
                     },
-                ],
-            });
-        },
+                    () => sessions.getState().deleteSession(session),
+                    onDeleted,
+                ),
+            ),
         [feedback, sessions],
     );
 };

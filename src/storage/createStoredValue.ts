@@ -7,7 +7,7 @@ import type { Decoded, Decoder } from './decoders';
 export interface StorageContext {
     storage: KeyValueStorage;
     /** Called once per invalid value, after it was copied to a backup key. */
-    onInvalidValue: (key: string) => void;
+    onInvalidValue: () => void;
 }
 
 export interface StoredValue<T> {
@@ -43,7 +43,7 @@ export const createStoredValue = <T>(
         const backupKey = `backup.${key}.${hashText(text).toString(16)}`;
         if ((await storage.getItem(backupKey)) === null) {
             await storage.setItem(backupKey, text);
-            onInvalidValue(key);
+            onInvalidValue();
         }
     };
 

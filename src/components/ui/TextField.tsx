@@ -1,10 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ErrorText } from './ErrorText';
 import { useStyles } from './TextField.styles';
 import { ThemedText } from './ThemedText';
 import { ThemedTextInput, type ThemedTextInputProps } from './ThemedTextInput';
+import { useFieldBox } from './useFieldBox';
 
 interface TextFieldProps extends ThemedTextInputProps {
     errorMessage?: string;
@@ -20,28 +21,20 @@ export const TextField = ({
     ...inputProps
 }: TextFieldProps): ReactNode => {
     const styles = useStyles();
-    const [isFocused, setIsFocused] = useState(false);
+    const { boxStyle, focusProps } = useFieldBox(
+        errorMessage !== undefined,
+        onBlur,
+    );
     return (
         <View style={styles.container}>
-            <View
-                style={[
-                    styles.box,
-                    isOnCard && styles.onCard,
-                    isFocused && styles.focused,
-                    errorMessage !== undefined && styles.invalid,
-                ]}
-            >
+            <View style={[styles.box, isOnCard && styles.onCard, boxStyle]}>
                 <ThemedText aria-hidden variant="caption" tone="secondaryText">
                     {inputProps.label}
                 </ThemedText>
                 <ThemedTextInput
                     {...inputProps}
                     style={[styles.input, style]}
-                    onFocus={() => setIsFocused(true)}
-                    onBlur={(event) => {
-                        setIsFocused(false);
-                        onBlur?.(event);
-                    }}
+                    {...focusProps}
                 />
             </View>
             <ErrorText message={errorMessage} />

@@ -1,9 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { NumberInput, type NumberInputProps } from './NumberInput';
 import { ThemedText } from './ThemedText';
 import { useStyles } from './TimeUnitInput.styles';
+import { useFieldBox } from './useFieldBox';
 
 interface TimeUnitInputProps extends NumberInputProps {
     /** The caption below the digits. */
@@ -19,25 +20,15 @@ export const TimeUnitInput = ({
     ...inputProps
 }: TimeUnitInputProps): ReactNode => {
     const styles = useStyles();
-    const [isFocused, setIsFocused] = useState(false);
+    const { boxStyle, focusProps } = useFieldBox(isInvalid, onBlur);
     return (
-        <View
-            style={[
-                styles.box,
-                isFocused && styles.focused,
-                isInvalid && styles.invalid,
-            ]}
-        >
+        <View style={[styles.box, boxStyle]}>
             <NumberInput
                 {...inputProps}
                 variant="largeNumber"
                 maxFontSizeMultiplier={1}
                 style={styles.input}
-                onFocus={() => setIsFocused(true)}
-                onBlur={(event) => {
-                    setIsFocused(false);
-                    onBlur?.(event);
-                }}
+                {...focusProps}
             />
             <ThemedText
                 aria-hidden

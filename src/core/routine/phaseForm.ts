@@ -6,17 +6,15 @@ import {
     techniqueSchema,
     type Phase,
 } from './schema';
-import { STANDARD_KICKS } from './techniques';
+import { STANDARD_KICK_NAMES } from './techniques';
 
-export const SUGGESTED_TECHNIQUES = STANDARD_KICKS.map(({ name }) => name);
-
-const DEFAULT_TECHNIQUES = SUGGESTED_TECHNIQUES.slice(0, 3);
+const DEFAULT_TECHNIQUES = STANDARD_KICK_NAMES.slice(0, 3);
 
 /** Appends `text`, unless it is blank or is listed in any letter case. */
 export const addTechnique = (techniques: string[], text: string): string[] => {
     const typedName = text.trim();
     const name =
-        [...techniques, ...SUGGESTED_TECHNIQUES].find(
+        [...techniques, ...STANDARD_KICK_NAMES].find(
             (other) => other.toLowerCase() === typedName.toLowerCase(),
         ) ?? typedName;
     return name === '' || techniques.includes(name)

@@ -1,7 +1,7 @@
 import { createGroup, createPhase } from './createItems';
 import { createRoutine } from './createRoutine';
 import type { Group, Item, Phase, Routine } from './schema';
-import { STANDARD_KICKS } from './techniques';
+import { STANDARD_KICK_NAMES } from './techniques';
 
 export interface Preset extends Routine {
     description: string;
@@ -47,7 +47,7 @@ const ROUNDHOUSE_SET = createGroup(4, [
 
 const REACTION_KICKS = createPhase('kicks', 120, {
     reaction: {
-        techniques: STANDARD_KICKS.map(({ name }) => name),
+        techniques: STANDARD_KICK_NAMES,
         pace: 'medium',
     },
 });

@@ -8,3 +8,5 @@ export const STANDARD_KICKS = [
     { name: 'Mireo chagi', koreanName: '밀어차기' },
     { name: 'Huryeo chagi', koreanName: '후려차기' },
 ];
+
+export const STANDARD_KICK_NAMES = STANDARD_KICKS.map(({ name }) => name);

@@ -9,10 +9,10 @@ import { SectionTitle } from '@src/components/ui/SectionTitle';
 import { TextField } from '@src/components/ui/TextField';
 import {
     addTechnique,
-    SUGGESTED_TECHNIQUES,
     type PhaseFormValues,
 } from '@src/core/routine/phaseForm';
 import { techniqueSchema } from '@src/core/routine/schema';
+import { STANDARD_KICK_NAMES } from '@src/core/routine/techniques';
 
 import { styles } from './dialog.styles';
 
@@ -34,7 +34,7 @@ export const TechniquesField = ({
     });
     const selectedNames = techniques.field.value;
     // The user's own technique keeps its pill after it is deselected.
-    const [listedNames, setListedNames] = useState(SUGGESTED_TECHNIQUES);
+    const [listedNames, setListedNames] = useState(STANDARD_KICK_NAMES);
     const names = [...new Set([...listedNames, ...selectedNames])];
     const canAdd = techniqueSchema.safeParse(typedText).success;
 

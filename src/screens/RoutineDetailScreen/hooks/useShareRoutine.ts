@@ -5,6 +5,7 @@ import {
     MAX_MESSAGE_KB,
 } from '@src/core/sharing/messageSize';
 import { useServices, useStores } from '@src/state/hooks';
+import { buildNotice } from '@src/state/prompts';
 
 /** Returns a function that opens the share sheet with a routine's message. */
 export const useShareRoutine = (): ((routine: Routine) => Promise<void>) => {
@@ -14,11 +15,12 @@ export const useShareRoutine = (): ((routine: Routine) => Promise<void>) => {
     return async (routine) => {
         const message = buildMessage(routine);
         if (isMessageTooLarge(message)) {
-            showPrompt({
-                title: 'Too large to share',
-                message: `This routine needs a message larger than ${MAX_MESSAGE_KB} KB. Shorten its labels or use fewer different techniques.`,
-                actions: [{ label: 'OK', variant: 'primary' }],
-            });
+            showPrompt(
+                buildNotice({
+                    title: 'Too large to share',
+                    message: `This routine needs a message larger than ${MAX_MESSAGE_KB} KB. Shorten its labels or use fewer different techniques.`,
+                }),
+            );
             return;
         }
         try {
