@@ -11,6 +11,13 @@ const STYLE_SHEET = `
         position: static !important;
         transform: none !important;
     }
+
+    /* The list sets pointerEvents="none" on its cells until a drop has ended.
+       On a phone, that covers every descendant. In a browser, the inline
+       "auto" of a Swipeable overrides it. */
+    [data-testid="editor-list"] [style*="pointer-events: auto"] {
+        pointer-events: inherit !important;
+    }
 `;
 
 /** On a phone, a gesture cancels the press below it. A mouse still clicks. */

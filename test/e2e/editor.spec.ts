@@ -180,6 +180,17 @@ test('a group dropped on its own children stays, and can be dragged again', asyn
     ]);
 });
 
+test('a dragged row is not a target for another press', async ({ page }) => {
+    await openInEditor(page, CLASS);
+
+    await holdDrag(page, 1, 80);
+
+    await expect(page.getByTestId('drag-handle').nth(1)).toHaveCSS(
+        'pointer-events',
+        'none',
+    );
+});
+
 test('a swipe deletes a phase, and Undo restores it', async ({ page }) => {
     await openInEditor(page, CLASS);
 
