@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
 import { formatTimeOfDay } from '@src/core/text/formatTimeOfDay';
+import { createRangeSchema } from '@src/core/validation/createRangeSchema';
 
 import { parseReminderTime } from './reminderNotifications';
 import { reminderSchema, type ReminderDraft } from './schema';
@@ -12,15 +13,6 @@ export interface ReminderFormValues {
     period: 'AM' | 'PM' | null;
     weekdays: number[];
 }
-
-const createRangeSchema = (
-    name: string,
-    min: number,
-    max: number,
-): z.ZodNumber => {
-    const message = `${name} must be ${min} to ${max}`;
-    return z.number().min(min, message).max(max, message);
-};
 
 export const createReminderFormSchema = (
     uses24HourClock: boolean,

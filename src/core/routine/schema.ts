@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 
 import { countCodePoints } from '@src/core/text/codePoints';
 import { formatDuration, formatTotal } from '@src/core/text/formatDuration';
+import { createRangeSchema } from '@src/core/validation/createRangeSchema';
 
 import {
     MAX_DURATION_SEC,
@@ -36,14 +37,8 @@ export const durationSchema = z
     .min(MIN_DURATION_SEC, DURATION_MESSAGE)
     .max(MAX_DURATION_SEC, DURATION_MESSAGE);
 
-export const createRepeatSchema = (fieldName: string): z.ZodNumber => {
-    const message = `${fieldName} must be ${MIN_REPEAT} to ${MAX_REPEAT}`;
-    return z
-        .number()
-        .int(message)
-        .min(MIN_REPEAT, message)
-        .max(MAX_REPEAT, message);
-};
+export const createRepeatSchema = (fieldName: string): z.ZodNumber =>
+    createRangeSchema(fieldName, MIN_REPEAT, MAX_REPEAT);
 
 export const techniqueSchema = createTextSchema(
     'A technique',

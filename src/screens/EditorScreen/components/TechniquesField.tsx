@@ -7,6 +7,7 @@ import { ErrorText } from '@src/components/ui/ErrorText';
 import { Pill } from '@src/components/ui/Pill';
 import { SectionTitle } from '@src/components/ui/SectionTitle';
 import { TextField } from '@src/components/ui/TextField';
+import { toggleElement } from '@src/core/collections/toggleElement';
 import {
     addTechnique,
     type PhaseFormValues,
@@ -40,11 +41,7 @@ export const TechniquesField = ({
 
     const toggleName = (name: string): void => {
         setListedNames(names);
-        techniques.field.onChange(
-            selectedNames.includes(name)
-                ? selectedNames.filter((other) => other !== name)
-                : [...selectedNames, name],
-        );
+        techniques.field.onChange(toggleElement(selectedNames, name));
     };
 
     const addTypedName = (): void => {

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ErrorText } from '@src/components/ui/ErrorText';
 import { Pill } from '@src/components/ui/Pill';
 import { ThemedText } from '@src/components/ui/ThemedText';
+import { toggleElement } from '@src/core/collections/toggleElement';
 import type { ReminderFormValues } from '@src/core/reminder/reminderForm';
 import { listWeekdays } from '@src/core/reminder/weekdays';
 
@@ -27,11 +28,7 @@ export const WeekdayField = ({
     );
 
     const toggleWeekday = (weekday: number): void =>
-        field.onChange(
-            field.value.includes(weekday)
-                ? field.value.filter((other) => other !== weekday)
-                : [...field.value, weekday],
-        );
+        field.onChange(toggleElement(field.value, weekday));
 
     return (
         <View style={styles.field}>
